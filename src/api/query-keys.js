@@ -1,0 +1,23 @@
+// Every key that holds one client's data starts with `linkScope`, so one filter invalidates or removes all of them.
+export const queryKeys = {
+  practitioner: ['practitioner'],
+  authSessions: ['auth-sessions'],
+  accessLog: ['access-log'],
+  clients: ['clients'],
+  archivedLinks: ['archived-links'],
+  invitations: ['invitations'],
+  templates: ['templates'],
+  notifications: ['notifications'],
+  linkScope: (linkId) => ['links', linkId],
+  link: (linkId) => ['links', linkId, 'detail'],
+  overviews: (linkId) => ['links', linkId, 'overview'],
+  overview: (linkId, endDate = null) => ['links', linkId, 'overview', endDate],
+  moodHistories: (linkId) => ['links', linkId, 'mood'],
+  moodHistory: (linkId, dayCount) => ['links', linkId, 'mood', dayCount],
+  assignments: (linkId) => ['links', linkId, 'assignments'],
+  responses: (linkId) => ['links', linkId, 'responses'],
+  response: (linkId, responseId) => ['links', linkId, 'response', responseId],
+  messages: (linkId) => ['links', linkId, 'messages'],
+  files: (linkId) => ['links', linkId, 'files'],
+  fileContent: (linkId, fileId) => ['links', linkId, 'file-content', fileId],
+};

@@ -1,0 +1,29 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useApiClient } from '@/api/api-client-context';
+import { queryKeys } from '@/api/query-keys';
+
+/** @typedef {import('./schema').paths['/me']['get']['responses'][200]['content']['application/json']} Practitioner */
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<Practitioner>} */
+export function usePractitioner() {
+  const apiClient = useApiClient();
+  return useQuery({
+    queryKey: queryKeys.practitioner,
+    queryFn: async ({ signal }) => (await apiClient.get('/me', { signal })).data,
+  });
+}
+
+/** `mutate` takes the fields to change. */
+export function useUpdatePractitioner() {
+  const apiClient = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (changes) => (await apiClient.patch('/me', changes)).data,
+    onSuccess: async (practitioner) => {
+      // A fetch that started before the change would overwrite it.
+      await queryClient.cancelQueries({ queryKey: queryKeys.practitioner });
+      queryClient.setQueryData(queryKeys.practitioner, practitioner);
+    },
+  });
+}

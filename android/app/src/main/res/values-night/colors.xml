@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#6CC4DE</color>
+</resources>

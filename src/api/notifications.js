@@ -1,0 +1,31 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useApiClient } from '@/api/api-client-context';
+import { usePagedQuery } from '@/api/paged-query';
+import { queryKeys } from '@/api/query-keys';
+
+/** @typedef {import('./schema').paths['/notifications']['get']['responses'][200]['content']['application/json']} NotificationPage */
+
+/** @returns {import('@tanstack/react-query').UseInfiniteQueryResult<NotificationPage>} */
+export function useNotifications() {
+  return usePagedQuery(queryKeys.notifications, '/notifications');
+}
+
+function useReadMutation(getPath) {
+  const apiClient = useApiClient();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: (variables) => apiClient.post(getPath(variables)),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.notifications }),
+  });
+}
+
+/** `mutate` takes the notification's id. */
+export function useMarkNotificationRead() {
+  return useReadMutation((notificationId) => `/notifications/${notificationId}/read`);
+}
+
+export function useMarkAllNotificationsRead() {
+  return useReadMutation(() => '/notifications/read-all');
+}

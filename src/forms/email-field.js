@@ -1,0 +1,5 @@
+import { TextField } from './text-field';
+
+export function EmailField(fieldProps) {
+  return <TextField autoCapitalize="none" autoComplete="email" autoCorrect={false} inputMode="email" {...fieldProps} />;
+}

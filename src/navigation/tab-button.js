@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CountBadge } from '@/components/count-badge';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { SPACING } from '@/theme/tokens';
+
+/** One tab of either tab bar. `icon` names a filled icon that has an `-outline` variant. */
+export function TabButton({ label, icon, badgeCount, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const color = isSelected ? 'primary' : 'secondaryText';
+
+  return (
+    <Touchable
+      aria-label={badgeCount ? t('common.tabs.withCount', { label, count: badgeCount }) : label}
+      aria-selected={isSelected}
+      role="tab"
+      style={styles.tab}
+      onPress={onPress}
+    >
+      <View style={styles.icon}>
+        <Icon color={color} name={isSelected ? icon : `${icon}-outline`} size={24} />
+        <CountBadge count={badgeCount} style={styles.badge} />
+      </View>
+      <Text adjustsFontSizeToFit color={color} maxFontSizeMultiplier={1.4} numberOfLines={1} variant="caption">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { alignItems: 'center', flex: 1, gap: 2, justifyContent: 'center', minHeight: 56, paddingVertical: SPACING.xs },
+  icon: { alignItems: 'center', width: 64 },
+  badge: { left: 36, position: 'absolute', top: -3 },
+});

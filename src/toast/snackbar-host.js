@@ -1,0 +1,54 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { RADIUS, SPACING } from '@/theme/tokens';
+import { getErrorMessage } from '@/utils/error-message';
+
+import { SnackbarContext } from './use-snackbar';
+
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
+const BOTTOM_BAR_CLEARANCE = 72;
+
+export function SnackbarHost({ isMuted, children }) {
+  const [snackbar, setSnackbar] = useState({ key: 0, isVisible: false, message: '' });
+
+  useAnnouncement(snackbar.isVisible && !isMuted ? snackbar.message : null);
+
+  const controls = useMemo(() => {
+    function showMessage(message, action) {
+      setSnackbar(({ key }) => ({ key: key + 1, isVisible: true, message, action }));
+    }
+
+    return { showMessage, showError: (error) => showMessage(getErrorMessage(error)) };
+  }, []);
+
+  // An action's handler can show the next message before the current one reports its dismissal.
+  function handleDismiss() {
+    setSnackbar((current) => (current.key === snackbar.key ? { ...current, isVisible: false } : current));
+  }
+
+  return (
+    <SnackbarContext value={controls}>
+      {children}
+      <Snackbar
+        key={snackbar.key}
+        action={snackbar.action}
+        duration={snackbar.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+        style={styles.snackbar}
+        visible={snackbar.isVisible}
+        wrapperStyle={styles.wrapper}
+        onDismiss={handleDismiss}
+      >
+        {snackbar.message}
+      </Snackbar>
+    </SnackbarContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: BOTTOM_BAR_CLEARANCE },
+  snackbar: { borderRadius: RADIUS.control, marginHorizontal: SPACING.lg },
+});

@@ -1,0 +1,52 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const APOSTROPHES = /['’]/g;
+// Latin letters that Unicode does not decompose into a base letter and a mark.
+const BASE_LETTERS = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
+const TITLE_PATTERN = /^(dr|mr|mrs|ms|mx|prof)\.?$/i;
+
+export function countCodePoints(text) {
+  return [...text].length;
+}
+
+function splitName(name) {
+  const words = name.trim().split(/\s+/);
+
+  return words.length > 1 && TITLE_PATTERN.test(words[0]) ? words.slice(1) : words;
+}
+
+export function getFirstName(name) {
+  return splitName(name)[0];
+}
+
+export function getInitials(name) {
+  const words = splitName(name);
+  const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
+
+  return outerWords
+    .map(([initial]) => initial)
+    .join('')
+    .toUpperCase();
+}
+
+function foldText(text) {
+  return text
+    .normalize('NFD')
+    .replace(COMBINING_MARKS, '')
+    .replace(APOSTROPHES, '')
+    .toLowerCase()
+    .replace(/[øłđıßæœ]/g, (letter) => BASE_LETTERS[letter]);
+}
+
+/** Whether `text` contains every word of `searchText`, ignoring case, accents and apostrophes. */
+export function matchesSearch(text, searchText) {
+  const foldedText = foldText(text);
+
+  return foldText(searchText)
+    .split(/\s+/)
+    .every((word) => foldedText.includes(word));
+}
+
+/** Joins the non-empty `parts` of a one-line summary. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,20 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useApiClient } from '@/api/api-client-context';
+import { queryKeys } from '@/api/query-keys';
+
+/** @typedef {import('./schema').paths['/links/{link_id}/overview']['get']['responses'][200]['content']['application/json']} Overview */
+
+/** With a null `endDate`, the server chooses the window from the next session. */
+export function getOverviewQueryOptions(apiClient, linkId, endDate = null) {
+  return {
+    queryKey: queryKeys.overview(linkId, endDate),
+    queryFn: async ({ signal }) =>
+      (await apiClient.get(`/links/${linkId}/overview`, { params: { endDate }, signal })).data,
+  };
+}
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<Overview>} */
+export function useOverview(linkId, endDate = null) {
+  return useQuery(getOverviewQueryOptions(useApiClient(), linkId, endDate));
+}

@@ -1,3 +1,3 @@
 <resources>
-    <color name="accent">#6CC4DE</color>
+    <color name="accent">#6CC5E0</color>
 </resources>

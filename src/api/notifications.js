@@ -29,3 +29,10 @@ export function useMarkNotificationRead() {
 export function useMarkAllNotificationsRead() {
   return useReadMutation(() => '/notifications/read-all');
 }
+
+/** `mutate` takes the push provider's device token. */
+export function useSavePushToken() {
+  const apiClient = useApiClient();
+
+  return useMutation({ mutationFn: (token) => apiClient.put('/me/push-token', { token }), retry: 3 });
+}

@@ -8,6 +8,7 @@ export const queryKeys = {
   invitations: ['invitations'],
   templates: ['templates'],
   notifications: ['notifications'],
+  pushStatus: ['push-status'],
   linkScope: (linkId) => ['links', linkId],
   link: (linkId) => ['links', linkId, 'detail'],
   overviews: (linkId) => ['links', linkId, 'overview'],

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNotifications } from '@/api/notifications';
+import { usePushNotifications } from '@/notifications/use-push-notifications';
 import { ClientsScreen } from '@/screens/clients/clients-screen';
 import { LibraryScreen } from '@/screens/library/library-screen';
 import { NotificationsScreen } from '@/screens/notifications/notifications-screen';
@@ -17,6 +18,8 @@ const Tab = createBottomTabNavigator();
 export function HomeNavigator() {
   const { t } = useTranslation();
   const unreadCount = useNotifications().data?.unreadCount;
+
+  usePushNotifications();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(tabBarProps) => <HomeTabBar {...tabBarProps} />}>

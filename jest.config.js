@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
   'react-redux',
   'standard-navigation',
+  'uuid',
 ];
 
 // Tests state literal local times, so they need one device time zone on every machine.

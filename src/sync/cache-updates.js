@@ -1,0 +1,131 @@
+import { queryKeys } from '@/api/query-keys';
+import { applyReadReceipt, hasGap, mergeMessages, removeAttachment } from '@/chat/thread';
+import { patchQuery } from '@/sync/patch-query';
+
+/**
+ * Returns the functions that bring the query cache up to date after a socket event or a sent outbox item.
+ *
+ * @param {import('@tanstack/react-query').QueryClient} queryClient
+ * @param {string} accountId
+ */
+export function createCacheUpdates(queryClient, accountId) {
+  function invalidateQueries(...keys) {
+    keys.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+  }
+
+  // A reply that is on its way can predate the change and would overwrite it, so that fetch is restarted.
+  function patchAndRestartFetch(queryKey, update) {
+    patchQuery(queryClient, queryKey, update);
+    queryClient.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
+  }
+
+  function updateClient(linkId, getChanges) {
+    patchAndRestartFetch(queryKeys.clients, (clients) =>
+      clients.map((client) => (client.linkId === linkId ? { ...client, ...getChanges(client) } : client)),
+    );
+  }
+
+  function updateUnreadCount(linkId, getCount) {
+    const getChanges = ({ unreadMessageCount }) => ({ unreadMessageCount: getCount(unreadMessageCount) });
+    updateClient(linkId, getChanges);
+    patchAndRestartFetch(queryKeys.link(linkId), (link) => ({ ...link, ...getChanges(link) }));
+  }
+
+  function addToThread(message) {
+    const queryKey = queryKeys.messages(message.linkId);
+    const state = queryClient.getQueryState(queryKey);
+    if (!state) {
+      return;
+    }
+    if (state.data === undefined) {
+      // The first page is still loading or has failed. The message must show nevertheless.
+      queryClient.setQueryData(queryKey, [message], { updatedAt: 0 });
+      return;
+    }
+    patchQuery(queryClient, queryKey, (thread) => mergeMessages(thread, [message]));
+    if (hasGap(queryClient.getQueryData(queryKey))) {
+      invalidateQueries(queryKey);
+    }
+  }
+
+  function saveAssignment(assignment) {
+    const { id, linkId } = assignment;
+    patchQuery(queryClient, queryKeys.assignments(linkId), (data) => ({
+      ...data,
+      pages: data.pages.map((page, index) => {
+        const otherItems = page.items.filter((item) => item.id !== id);
+        return { ...page, items: index === 0 ? [assignment, ...otherItems] : otherItems };
+      }),
+    }));
+    invalidateQueries(queryKeys.assignments(linkId), queryKeys.overviews(linkId), queryKeys.templates);
+  }
+
+  return {
+    /** Events are not replayed, so everything that one could have changed is fetched again. */
+    handleConnect() {
+      queryClient.invalidateQueries();
+    },
+
+    handleNewMessage(message) {
+      addToThread(message);
+      if (message.senderRole === 'client') {
+        updateClient(message.linkId, () => ({ lastActivityAt: message.createdAt }));
+        updateUnreadCount(message.linkId, (count) => count + 1);
+      }
+    },
+
+    handleReadReceipt(receipt) {
+      patchQuery(queryClient, queryKeys.messages(receipt.linkId), (thread) => applyReadReceipt(thread, receipt));
+      if (receipt.readerId === accountId) {
+        updateUnreadCount(receipt.linkId, () => receipt.unreadMessageCount);
+        invalidateQueries(queryKeys.notifications);
+      }
+    },
+
+    handleNewNotification({ kind, refId, linkId }) {
+      invalidateQueries(queryKeys.notifications);
+      if (kind === 'invitation') {
+        invalidateQueries(queryKeys.invitations);
+      } else if (kind === 'completion') {
+        invalidateQueries(
+          queryKeys.clients,
+          queryKeys.link(linkId),
+          queryKeys.overviews(linkId),
+          queryKeys.moodHistories(linkId),
+          queryKeys.assignments(linkId),
+          queryKeys.responses(linkId),
+          queryKeys.response(linkId, refId),
+        );
+      }
+    },
+
+    handleFileChange({ linkId, fileId, isDeleted }) {
+      invalidateQueries(queryKeys.files(linkId));
+      if (isDeleted) {
+        patchQuery(queryClient, queryKeys.messages(linkId), (thread) => removeAttachment(thread, fileId));
+        queryClient.removeQueries({ queryKey: queryKeys.fileContent(linkId, fileId) });
+      }
+    },
+
+    handleLinkChange({ linkId }) {
+      invalidateQueries(queryKeys.clients, queryKeys.invitations, queryKeys.archivedLinks, queryKeys.link(linkId));
+    },
+
+    handleItemSent({ kind }, record) {
+      if (kind === 'message') {
+        addToThread(record);
+      } else {
+        saveAssignment(record);
+      }
+    },
+
+    /** These refusals reveal a change made on another device. */
+    handleItemFailed({ linkId }, { code }) {
+      if (code === 'messaging_disabled') {
+        invalidateQueries(queryKeys.practitioner, queryKeys.link(linkId));
+      } else if (code === 'not_found') {
+        invalidateQueries(queryKeys.clients);
+      }
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SPACING } from '@/theme/tokens';
+
+/** Takes the message list's place. A skeleton rests at the bottom, where the messages will appear. */
+export function ThreadPlaceholder({ children }) {
+  return (
+    <ScrollView
+      contentContainerStyle={styles.content}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'flex-end', padding: SPACING.lg },
+});

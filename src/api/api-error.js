@@ -1,4 +1,4 @@
-import { isCancel } from 'axios';
+import { AxiosHeaders, isCancel } from 'axios';
 
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 
@@ -37,6 +37,6 @@ export function toApiError(error) {
     message: data?.message ?? `Request failed with status ${status}`,
     status,
     fields: data?.fields,
-    retryAfterSeconds: Number(headers?.['retry-after']) || null,
+    retryAfterSeconds: Number(AxiosHeaders.from(headers).get('Retry-After')) || null,
   });
 }

@@ -1,20 +1,34 @@
-import { useMutation } from '@tanstack/react-query';
-
-import { useApiClient } from '@/api/api-client-context';
-
 /** @typedef {import('./schema').paths['/auth/mfa']['post']['responses'][200]['content']['application/json']} TokenReply */
+/** @typedef {import('./schema').paths['/auth/login']['post']['responses'][200]['content']['application/json']} Challenge */
 
-function usePostMutation(path) {
-  const apiClient = useApiClient();
-  return useMutation({ mutationFn: async (body) => (await apiClient.post(path, body)).data });
+/** @returns {Promise<Challenge>} */
+export async function signUp(apiClient, { email, password }) {
+  return (await apiClient.post('/auth/signup', { email, password })).data;
 }
 
-export const useSignUp = () => usePostMutation('/auth/signup');
-export const useVerifyEmail = () => usePostMutation('/auth/email/verify');
-export const useResendEmailCode = () => usePostMutation('/auth/email/resend');
-export const useLogIn = () => usePostMutation('/auth/login');
-export const useRequestPasswordReset = () => usePostMutation('/auth/password/forgot');
-export const useResetPassword = () => usePostMutation('/auth/password/reset');
+/** @returns {Promise<Challenge>} */
+export async function verifyEmail(apiClient, { challengeToken, code }) {
+  return (await apiClient.post('/auth/email/verify', { challengeToken, code })).data;
+}
+
+/** @returns {Promise<Challenge>} */
+export async function resendEmailCode(apiClient, challengeToken) {
+  return (await apiClient.post('/auth/email/resend', { challengeToken })).data;
+}
+
+/** @returns {Promise<Challenge>} It has a `totpUri` until an authenticator is enrolled. */
+export async function logIn(apiClient, { email, password }) {
+  return (await apiClient.post('/auth/login', { email, password })).data;
+}
+
+/** @returns {Promise<Challenge>} */
+export async function requestPasswordReset(apiClient, email) {
+  return (await apiClient.post('/auth/password/forgot', { email })).data;
+}
+
+export async function resetPassword(apiClient, { challengeToken, code, secondFactorCode, newPassword }) {
+  await apiClient.post('/auth/password/reset', { challengeToken, code, secondFactorCode, newPassword });
+}
 
 /** @returns {Promise<TokenReply>} */
 export async function verifySecondFactor(apiClient, { challengeToken, code, deviceName }) {

@@ -16,9 +16,14 @@ function keepFirstPage(data) {
   return isInfiniteData ? { ...data, pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
 }
 
-/** @returns {CacheEntry} */
-export function toEntry({ queryKey, state }) {
-  return { queryKey, data: keepFirstPage(state.data), dataUpdatedAt: state.dataUpdatedAt };
+/**
+ * A query whose data grows without limit chooses the part to store with `meta.trimForStorage(data)`.
+ *
+ * @returns {CacheEntry}
+ */
+export function toEntry({ queryKey, state, meta }) {
+  const trimForStorage = meta?.trimForStorage ?? keepFirstPage;
+  return { queryKey, data: trimForStorage(state.data), dataUpdatedAt: state.dataUpdatedAt };
 }
 
 export function serializeEntry(entry) {

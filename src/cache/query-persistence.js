@@ -4,7 +4,8 @@ import { getEntryKey, toEntry } from '@/cache/cache-entry';
 export const WRITE_INTERVAL_MS = 1_000;
 
 const isPersistable = (query) => query.meta?.persist !== false;
-const changesData = (event) => event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
+const changesData = (event) =>
+  event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
 
 /**
  * Restores the cached queries, then writes each changed query at most once per `WRITE_INTERVAL_MS`. A query with

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { OverlayHost } from '@/components/overlay-host';
+import { useAppState } from '@/hooks/use-app-state';
+import { LockScreen } from '@/screens/auth/lock-screen';
+import { SplashScreen } from '@/screens/auth/splash-screen';
+import { ActivityContext } from '@/security/activity-context';
+import { useAutoLock } from '@/security/use-auto-lock';
+import { selectIsLocked } from '@/store/lock-slice';
+
+/** Covers `children` while the app is locked. They stay mounted, so screens, sheets and typed text are there afterward. */
+export function LockGate({ children }) {
+  const isLocked = useSelector(selectIsLocked);
+  const isInBackground = useAppState() === 'background';
+  const reportActivity = useAutoLock();
+
+  function observeTouch() {
+    reportActivity();
+    return false;
+  }
+
+  return (
+    <View style={styles.fill}>
+      <View
+        aria-hidden={isLocked}
+        collapsable={false}
+        inert={isLocked}
+        style={styles.fill}
+        onKeyDownCapture={reportActivity}
+        onStartShouldSetResponderCapture={observeTouch}
+      >
+        <ActivityContext value={reportActivity}>{children}</ActivityContext>
+      </View>
+      {isLocked ? (
+        <View style={StyleSheet.absoluteFill}>
+          <OverlayHost>
+            <LockScreen />
+          </OverlayHost>
+        </View>
+      ) : null}
+      {/* The first frame after a return is drawn before JavaScript can decide whether to lock. */}
+      {isInBackground && !isLocked ? (
+        <View style={StyleSheet.absoluteFill}>
+          <SplashScreen />
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

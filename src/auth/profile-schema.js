@@ -1,7 +1,7 @@
-import i18n from 'i18next';
 import { object, string } from 'yup';
 
 import { createNameRule } from '@/forms/rules';
+import { i18n } from '@/i18n';
 
 export const CREDENTIALS = ['counselor', 'psychologist', 'coach', 'other'];
 

@@ -3,13 +3,9 @@ import { Provider as StoreProvider } from 'react-redux';
 
 import { ApiClientContext } from '@/api/api-client-context';
 import { AuthContext } from '@/auth/auth-context';
+import { MainApp } from '@/auth/main-app';
 import { SetupGate } from '@/auth/setup-gate';
-import { OverlayHost } from '@/components/overlay-host';
-import { MainNavigator } from '@/navigation/main-navigator';
-import { ThemedNavigationContainer } from '@/navigation/themed-navigation-container';
 import { LockGate } from '@/security/lock-gate';
-import { ReauthenticationHost } from '@/security/reauthentication-host';
-import { SyncProvider } from '@/sync/sync-provider';
 
 export function SignedInApp({ account: { authSession, queryClient, store } }) {
   return (
@@ -19,15 +15,7 @@ export function SignedInApp({ account: { authSession, queryClient, store } }) {
           <QueryClientProvider client={queryClient}>
             <LockGate>
               <SetupGate>
-                <SyncProvider>
-                  <OverlayHost>
-                    <ReauthenticationHost>
-                      <ThemedNavigationContainer>
-                        <MainNavigator />
-                      </ThemedNavigationContainer>
-                    </ReauthenticationHost>
-                  </OverlayHost>
-                </SyncProvider>
+                <MainApp />
               </SetupGate>
             </LockGate>
           </QueryClientProvider>

@@ -30,7 +30,7 @@ export function useUnlock() {
   }, [authSession, dispatch, secureStorage]);
 
   const unlockWithBiometrics = useCallback(async () => {
-    if (await biometrics.authenticate({ promptMessage: t('auth.lock.prompt'), cancelLabel: t('common.cancel') })) {
+    if (await biometrics.authenticate({ promptMessage: t('lock.prompt'), cancelLabel: t('common.cancel') })) {
       await unlock();
     }
   }, [biometrics, t, unlock]);
@@ -48,7 +48,7 @@ export function useUnlock() {
     }
     throw new ApiError({
       code: 'invalid_credentials',
-      message: t('auth.lock.wrongPassword', { count: remainingAttemptCount }),
+      message: t('lock.wrongPassword', { count: remainingAttemptCount }),
     });
   }
 

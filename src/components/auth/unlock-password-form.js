@@ -23,7 +23,7 @@ export function UnlockPasswordForm({ autoFocus, onSubmit }) {
         onSubmitEditing={submit}
       />
       <ErrorNotice error={error} onRetry={submit} />
-      <Button isLoading={isPending} label={t('auth.lock.unlock')} onPress={submit} />
+      <Button isLoading={isPending} label={t('lock.unlock')} onPress={submit} />
     </Card>
   );
 }

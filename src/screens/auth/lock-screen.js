@@ -25,7 +25,7 @@ export function LockScreen() {
   const [isPasswordChosen, setIsPasswordChosen] = useState(false);
   const showsPasswordForm = isPasswordChosen || (!isPending && !biometricType);
 
-  useAnnouncement(t('auth.lock.title'));
+  useAnnouncement(t('lock.title'));
   useBlockHiddenInput();
   useBiometricPrompt({ isAvailable: !!biometricType && !isPasswordChosen, showPrompt: unlockWithBiometrics });
 
@@ -35,23 +35,23 @@ export function LockScreen() {
         <View style={styles.brand}>
           <Logo />
           <Text isCentered color="onHeader" role="heading" style={styles.title} variant="rootTitle">
-            {t('auth.lock.title')}
+            {t('lock.title')}
           </Text>
           <Text isCentered color="onHeader">
-            {t('auth.lock.message')}
+            {t('lock.message')}
           </Text>
         </View>
         {showsPasswordForm ? <UnlockPasswordForm autoFocus={isPasswordChosen} onSubmit={unlockWithPassword} /> : null}
         {biometricType ? (
           <Button
             icon={biometricType === 'faceId' ? 'face-recognition' : 'fingerprint'}
-            label={t(`auth.lock.unlockWith.${biometricType}`)}
+            label={t(`lock.unlockWith.${biometricType}`)}
             variant={showsPasswordForm ? 'inverseText' : 'inverse'}
             onPress={unlockWithBiometrics}
           />
         ) : null}
         {biometricType && !showsPasswordForm ? (
-          <Button label={t('auth.lock.usePassword')} variant="inverseText" onPress={() => setIsPasswordChosen(true)} />
+          <Button label={t('lock.usePassword')} variant="inverseText" onPress={() => setIsPasswordChosen(true)} />
         ) : null}
         <SwitchAccountButton variant="inverseText" />
       </ScrollBody>

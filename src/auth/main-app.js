@@ -1,0 +1,22 @@
+import { OverlayHost } from '@/components/overlay-host';
+import { MainNavigator } from '@/navigation/main-navigator';
+import { ThemedNavigationContainer } from '@/navigation/themed-navigation-container';
+import { ReauthenticationHost } from '@/security/reauthentication-host';
+import { useIsAppActive } from '@/security/use-is-app-active';
+import { SyncProvider } from '@/sync/sync-provider';
+
+export function MainApp() {
+  const isAppActive = useIsAppActive();
+
+  return (
+    <SyncProvider>
+      <OverlayHost isMuted={!isAppActive}>
+        <ReauthenticationHost>
+          <ThemedNavigationContainer>
+            <MainNavigator />
+          </ThemedNavigationContainer>
+        </ReauthenticationHost>
+      </OverlayHost>
+    </SyncProvider>
+  );
+}

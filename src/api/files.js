@@ -5,7 +5,7 @@ import { usePagedQuery } from '@/api/paged-query';
 import { queryKeys } from '@/api/query-keys';
 import { requestTransfer } from '@/api/transfer';
 
-/** @typedef {import('./schema').components['schemas']['SharedFileRead']} SharedFile */
+/** @typedef {import('./schema').components['schemas']['SharedFileDetail']} SharedFile */
 
 const CONTENT_RETENTION_MS = 60_000;
 

@@ -3,7 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useApiClient } from '@/api/api-client-context';
 
 /** An infinite query over a cursor-paged list route. `data.items` holds the items of all loaded pages. */
-export function usePagedQuery(queryKey, path) {
+export function usePagedQuery(queryKey, path, queryOptions = {}) {
   const apiClient = useApiClient();
 
   return useInfiniteQuery({
@@ -13,6 +13,7 @@ export function usePagedQuery(queryKey, path) {
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: mergePages,
+    ...queryOptions,
   });
 }
 

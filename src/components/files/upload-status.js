@@ -62,7 +62,7 @@ function UploadError({ error, onDismiss }) {
 
   const action =
     error.code === 'permission_denied'
-      ? { label: t('files.openSettings'), onPress: openSettings }
+      ? { label: t('common.openSettings'), onPress: openSettings }
       : { label: t('files.dismiss'), onPress: onDismiss };
 
   return (

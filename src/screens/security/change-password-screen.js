@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { changePassword } from '@/api/account-security';
+import { useApiClient } from '@/api/api-client-context';
+import { reauthenticate } from '@/api/auth';
+import { AuthStep } from '@/components/auth/auth-step';
+import { Button } from '@/components/button';
+import { DetailHeader } from '@/components/detail-header';
+import { ErrorNotice } from '@/components/error-notice';
+import { PasswordField } from '@/forms/password-field';
+import { createNewPasswordRule, createPasswordRule, PASSWORD_MIN_LENGTH } from '@/forms/rules';
+import { useDiscardGuard } from '@/forms/use-discard-guard';
+import { useFormSubmission } from '@/forms/use-form-submission';
+import { useValidatedForm } from '@/forms/use-validated-form';
+import { useUpdatePasswordVerifier } from '@/security/use-update-password-verifier';
+import { useSnackbar } from '@/toast/use-snackbar';
+
+const FIELD_NAMES_BY_ERROR_CODE = { invalid_credentials: 'currentPassword', password_too_common: 'newPassword' };
+
+export function ChangePasswordScreen({ navigation }) {
+  const { t } = useTranslation();
+  const apiClient = useApiClient();
+  const { showMessage } = useSnackbar();
+  const updatePasswordVerifier = useUpdatePasswordVerifier();
+  const form = useValidatedForm(
+    object({ currentPassword: createPasswordRule(), newPassword: createNewPasswordRule() }),
+    { currentPassword: '', newPassword: '' },
+  );
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+
+  async function savePassword({ currentPassword, newPassword }) {
+    await changePassword(apiClient, await reauthenticate(apiClient, currentPassword), newPassword);
+    await updatePasswordVerifier(newPassword);
+    allowLeaving();
+    navigation.goBack();
+    showMessage(t('security.password.saved'));
+  }
+
+  const { submit, isPending, error } = useFormSubmission(form, savePassword, FIELD_NAMES_BY_ERROR_CODE);
+
+  return (
+    <AuthStep
+      footer={
+        <>
+          <ErrorNotice error={error} onRetry={submit} />
+          <Button isLoading={isPending} label={t('auth.resetPassword.submit')} onPress={submit} />
+        </>
+      }
+      header={<DetailHeader title={t('security.password.title')} />}
+      message={t('security.password.message')}
+      title={t('auth.resetPassword.title')}
+    >
+      <PasswordField
+        control={form.control}
+        enterKeyHint="next"
+        label={t('security.password.current')}
+        name="currentPassword"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <PasswordField
+        isNew
+        control={form.control}
+        enterKeyHint="go"
+        hint={t('auth.newPasswordHint', { minimum: PASSWORD_MIN_LENGTH })}
+        label={t('auth.resetPassword.newPassword')}
+        name="newPassword"
+        onSubmitEditing={submit}
+      />
+    </AuthStep>
+  );
+}

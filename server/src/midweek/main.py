@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+import socketio
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
@@ -12,20 +13,31 @@ from midweek.core import health
 from midweek.core.body_limits import BodyLimitMiddleware
 from midweek.core.context import Runtime, create_runtime
 from midweek.core.error_handlers import register_error_handlers
-from midweek.core.events import NullEventPublisher
 from midweek.core.middleware import RequestLogMiddleware, SecurityHeadersMiddleware
 from midweek.core.protocols import Services
 from midweek.core.schemas import ErrorResponse
 from midweek.core.settings import Settings
+from midweek.files.router import router as files_router
+from midweek.messages.router import router as messages_router
+from midweek.notifications.router import router as notifications_router
+from midweek.realtime.dispatcher import register_socket_handlers
+from midweek.realtime.publisher import SocketEventPublisher
+from midweek.realtime.server import create_socket_server
 
 ROUTERS = [
     health.router,
+    files_router,
+    messages_router,
+    notifications_router,
 ]
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
     app = create_api()
-    app.state.runtime = create_runtime(settings, services, NullEventPublisher())
+    socket_server = create_socket_server(settings)
+    app.state.runtime = create_runtime(settings, services, SocketEventPublisher(socket_server))
+    register_socket_handlers(socket_server, app.state.runtime)
+    app.add_middleware(lambda api: socketio.ASGIApp(socket_server, other_asgi_app=api))
     return app
 
 

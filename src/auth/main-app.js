@@ -9,14 +9,14 @@ export function MainApp() {
   const isAppActive = useIsAppActive();
 
   return (
-    <SyncProvider>
-      <OverlayHost isMuted={!isAppActive}>
+    <OverlayHost isMuted={!isAppActive}>
+      <SyncProvider>
         <ReauthenticationHost>
           <ThemedNavigationContainer>
             <MainNavigator />
           </ThemedNavigationContainer>
         </ReauthenticationHost>
-      </OverlayHost>
-    </SyncProvider>
+      </SyncProvider>
+    </OverlayHost>
   );
 }

@@ -1,0 +1,34 @@
+import { createRoot } from 'react-dom/client';
+
+import { App } from '@/app';
+
+import { Panel } from './panel/panel';
+import { Workbench } from './panel/workbench';
+import { Phone } from './preview/phone';
+import { phoneState } from './preview/phone-state';
+import { createPreviewServices } from './preview/preview-services';
+import { applyQuickSignIn } from './preview/quick-sign-in';
+import './preview/preview.css';
+
+const WORKBENCH_MIN_WIDTH = 820;
+
+async function createPhone() {
+  const services = createPreviewServices();
+  await applyQuickSignIn(services);
+  // End-to-end tests control and inspect the phone through these globals.
+  Object.assign(window, { phoneState, services });
+  return (
+    <Phone hasSystemBars={new URLSearchParams(location.search).has('systemBars')}>
+      <App services={services} />
+    </Phone>
+  );
+}
+
+function createPage() {
+  if (location.pathname === '/panel') {
+    return <Panel />;
+  }
+  return innerWidth >= WORKBENCH_MIN_WIDTH ? <Workbench /> : createPhone();
+}
+
+createRoot(document.getElementById('root')).render(await createPage());

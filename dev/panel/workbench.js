@@ -1,0 +1,11 @@
+import { Panel } from './panel';
+
+/** The app runs in a frame so that it measures a phone-sized window. */
+export function Workbench() {
+  return (
+    <div className="workbench">
+      <iframe className="phone-frame" name="phone" src="/?systemBars" title="Midweek" />
+      <Panel />
+    </div>
+  );
+}

@@ -1,0 +1,9 @@
+/** @param {import('@/services/interfaces').QrScannerProps} props */
+export function QrScanner({ onScan }) {
+  return (
+    <form action={(formData) => onScan(formData.get('text'))} className="qr-scanner">
+      <input required aria-label="QR code contents" name="text" placeholder="midweek://invite/CODE" />
+      <button type="submit">Simulate scan</button>
+    </form>
+  );
+}

@@ -1,0 +1,25 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { createPractitioner } from './accounts';
+import { createPhone } from './phone';
+
+export { expect };
+
+export const test = baseTest.extend({
+  /** A new, enrolled practitioner with no clients. */
+  practitioner: async ({}, use) => {
+    await use(await createPractitioner());
+  },
+
+  /** A simulated client, Maya Okafor, linked to `practitioner`. */
+  client: async ({ practitioner }, use) => {
+    await use(await practitioner.linkClient());
+  },
+
+  phone: async ({ page }, use) => {
+    const uncaughtErrors = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    await use(createPhone(page));
+    expect(uncaughtErrors).toEqual([]);
+  },
+});

@@ -1,5 +1,6 @@
 """Composes the features into the ASGI application."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -8,7 +9,10 @@ import socketio
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
-from midweek.accounts import dependencies  # noqa: F401
+from midweek.accounts import router as accounts
+from midweek.accounts.cleanup import delete_expired_rows_periodically
+from midweek.assignments.router import router as assignments_router
+from midweek.companion.router import router as companion_router
 from midweek.core import health
 from midweek.core.body_limits import BodyLimitMiddleware
 from midweek.core.context import Runtime, create_runtime
@@ -17,18 +21,33 @@ from midweek.core.middleware import RequestLogMiddleware, SecurityHeadersMiddlew
 from midweek.core.protocols import Services
 from midweek.core.schemas import ErrorResponse
 from midweek.core.settings import Settings
+from midweek.exports.router import router as exports_router
 from midweek.files.router import router as files_router
+from midweek.invitations.router import router as invitations_router
+from midweek.links.router import router as links_router
 from midweek.messages.router import router as messages_router
 from midweek.notifications.router import router as notifications_router
+from midweek.overview.router import router as overview_router
 from midweek.realtime.dispatcher import register_socket_handlers
 from midweek.realtime.publisher import SocketEventPublisher
 from midweek.realtime.server import create_socket_server
+from midweek.responses.router import router as responses_router
+from midweek.templates.router import router as templates_router
 
 ROUTERS = [
     health.router,
+    accounts.router,
+    links_router,
+    templates_router,
+    invitations_router,
+    assignments_router,
+    responses_router,
+    overview_router,
+    companion_router,
     files_router,
     messages_router,
     notifications_router,
+    exports_router,
 ]
 
 
@@ -69,5 +88,8 @@ def create_api() -> FastAPI:
 @asynccontextmanager
 async def _manage_runtime(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
-    yield
+    async with asyncio.TaskGroup() as task_group:
+        cleanup_task = task_group.create_task(delete_expired_rows_periodically(runtime))
+        yield
+        cleanup_task.cancel()
     await runtime.engine.dispose()

@@ -80,7 +80,7 @@ async def insert_message(context: Context, link: AuthorizedLink, request: Messag
         link_id=link.id,
     )
     connection = await context.db_session.connection()
-    return await connection.scalar(
+    sequence: int | None = await connection.scalar(
         _INSERT_MESSAGE,
         {
             "channel_id": link.record.chat_channel_id,
@@ -97,3 +97,4 @@ async def insert_message(context: Context, link: AuthorizedLink, request: Messag
             **{f"audit_{name}": value for name, value in audit_values.items()},
         },
     )
+    return sequence

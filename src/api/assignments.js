@@ -1,0 +1,42 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useApiClient } from '@/api/api-client-context';
+import { usePagedQuery } from '@/api/paged-query';
+import { queryKeys } from '@/api/query-keys';
+import { patchQuery } from '@/sync/patch-query';
+
+/** @typedef {import('./schema').components['schemas']['AssignmentDetail']} Assignment */
+/** @typedef {import('./schema').components['schemas']['AssignmentUpdate']} AssignmentUpdate */
+
+export function useAssignments(linkId) {
+  return usePagedQuery(queryKeys.assignments(linkId), `/links/${linkId}/assignments`);
+}
+
+/**
+ * `mutate` takes an `AssignmentUpdate`. Assignments are created through the outbox.
+ *
+ * @param {Assignment} assignment
+ */
+export function useUpdateAssignment({ id, linkId }) {
+  const apiClient = useApiClient();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: async (changes) => (await apiClient.patch(`/assignments/${id}`, changes)).data,
+    onSuccess: (updatedAssignment) => {
+      patchQuery(queryClient, queryKeys.assignments(linkId), (data) => ({
+        ...data,
+        pages: data.pages.map((page) => ({
+          ...page,
+          items: page.items.map((assignment) => (assignment.id === id ? updatedAssignment : assignment)),
+        })),
+      }));
+      queryClient.invalidateQueries({ queryKey: queryKeys.overviews(linkId) });
+      queryClient.invalidateQueries({ queryKey: queryKeys.clients });
+    },
+    // A refusal means that the cached status is stale, and a request that timed out may have been applied.
+    onSettled: () => {
+      queryClient.invalidateQueries({ queryKey: queryKeys.assignments(linkId) });
+    },
+  });
+}

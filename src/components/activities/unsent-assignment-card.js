@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+
+import { describeRecurrence } from '@/activities/schedule-text';
+import { Button } from '@/components/button';
+import { ButtonRow } from '@/components/button-row';
+import { IconButton } from '@/components/icon-button';
+import { Text } from '@/components/text';
+import { useConfirm } from '@/confirm/use-confirm';
+import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { getFailureReason } from '@/sync/failure-reason';
+import { useOutbox } from '@/sync/use-outbox';
+import { joinDetails } from '@/utils/text';
+
+import { ActivityCard } from './activity-card';
+
+const CHIPS_BY_STATUS = {
+  queued: { icon: 'clock-outline' },
+  sending: { tone: 'primary' },
+  failed: { tone: 'danger', icon: 'alert-circle-outline' },
+};
+
+/** @param {{ outboxItem: import('@/store/outbox-slice').OutboxItem }} props */
+export function UnsentAssignmentCard({ outboxItem: { id, status, errorCode, payload } }) {
+  const { t } = useTranslation();
+  const formatter = useDateFormatter();
+  const isOnline = useIsOnline();
+  const requestConfirmation = useConfirm();
+  const { retryItem, undoAssignment } = useOutbox();
+  const { title, category, request } = payload;
+  const isQueued = status === 'queued';
+
+  async function confirmDeletion() {
+    const isConfirmed = await requestConfirmation({
+      title: t('activities.unsent.deleteTitle', { title }),
+      message: t('activities.unsent.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+
+    // A queued item can leave while the dialog is open. Unlike `deleteItem`, this then cancels it on the server.
+    if (isConfirmed) {
+      undoAssignment(id);
+    }
+  }
+
+  return (
+    <ActivityCard
+      accessory={
+        isQueued ? (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('activities.unsent.delete', { title })}
+            onPress={confirmDeletion}
+          />
+        ) : null
+      }
+      category={category}
+      chip={{ label: t(`activities.statuses.${status}`), ...CHIPS_BY_STATUS[status] }}
+      details={joinDetails(
+        describeRecurrence(request, formatter),
+        isQueued && !isOnline && t('activities.unsent.waiting'),
+      )}
+      note={request.note}
+      title={title}
+    >
+      {status === 'failed' ? (
+        <>
+          <Text color="danger" variant="note">
+            {getFailureReason(errorCode)}
+          </Text>
+          <ButtonRow>
+            <Button isCompact label={t('common.delete')} variant="dangerText" onPress={confirmDeletion} />
+            <Button isCompact icon="refresh" label={t('common.retry')} variant="tonal" onPress={() => retryItem(id)} />
+          </ButtonRow>
+        </>
+      ) : null}
+    </ActivityCard>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { Avatar } from '@/components/avatar';
+import { Icon } from '@/components/icon';
+import { ListRow } from '@/components/list-row';
+import { SearchField } from '@/components/search-field';
+import { Text } from '@/components/text';
+import { SPACING } from '@/theme/tokens';
+import { matchesSearch } from '@/utils/text';
+
+export function ClientChecklist({ clients, selectedLinkIds, onToggle }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const matches = clients
+    .filter(({ displayName }) => matchesSearch(displayName, searchText))
+    .sort((first, second) => first.displayName.localeCompare(second.displayName));
+
+  function renderClient({ item: { linkId, displayName } }) {
+    const isSelected = selectedLinkIds.includes(linkId);
+
+    return (
+      <ListRow
+        aria-checked={isSelected}
+        aria-label={displayName}
+        leading={<Avatar name={displayName} size={36} />}
+        role="checkbox"
+        title={displayName}
+        trailing={
+          <Icon
+            color={isSelected ? 'primary' : 'controlBorder'}
+            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            size={26}
+          />
+        }
+        onPress={() => onToggle(linkId)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SearchField label={t('library.picker.search')} value={searchText} onChangeText={setSearchText} />
+      <FlatList
+        data={matches}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        keyExtractor={({ linkId }) => linkId}
+        ListEmptyComponent={
+          <Text isCentered color="secondaryText" style={styles.noMatch}>
+            {t('library.picker.noMatch')}
+          </Text>
+        }
+        renderItem={renderClient}
+        style={styles.list}
+        windowSize={5}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, marginHorizontal: -SPACING.lg, marginTop: SPACING.sm },
+  noMatch: { padding: SPACING.xl },
+});

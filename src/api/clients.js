@@ -3,6 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useApiClient } from '@/api/api-client-context';
 import { queryKeys } from '@/api/query-keys';
 
+/** @typedef {import('./schema').paths['/clients']['get']['responses'][200]['content']['application/json']['items'][number]} ClientSummary */
+
 export function getClientsQueryOptions(apiClient) {
   return {
     queryKey: queryKeys.clients,
@@ -10,6 +12,7 @@ export function getClientsQueryOptions(apiClient) {
   };
 }
 
+/** @returns {import('@tanstack/react-query').UseQueryResult<ClientSummary[]>} The active clients in triage order. */
 export function useClients() {
   return useQuery(getClientsQueryOptions(useApiClient()));
 }

@@ -4,6 +4,7 @@ import { useApiClient } from '@/api/api-client-context';
 import { queryKeys } from '@/api/query-keys';
 
 /** @typedef {import('./schema').paths['/links/{link_id}/overview']['get']['responses'][200]['content']['application/json']} Overview */
+/** @typedef {import('./schema').paths['/links/{link_id}/mood']['get']['responses'][200]['content']['application/json']} MoodHistory */
 
 /** With a null `endDate`, the server chooses the window from the next session. */
 export function getOverviewQueryOptions(apiClient, linkId, endDate = null) {
@@ -17,4 +18,15 @@ export function getOverviewQueryOptions(apiClient, linkId, endDate = null) {
 /** @returns {import('@tanstack/react-query').UseQueryResult<Overview>} */
 export function useOverview(linkId, endDate = null) {
   return useQuery(getOverviewQueryOptions(useApiClient(), linkId, endDate));
+}
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<MoodHistory>} */
+export function useMoodHistory(linkId, dayCount) {
+  const apiClient = useApiClient();
+
+  return useQuery({
+    queryKey: queryKeys.moodHistory(linkId, dayCount),
+    queryFn: async ({ signal }) =>
+      (await apiClient.get(`/links/${linkId}/mood`, { params: { dayCount }, signal })).data,
+  });
 }

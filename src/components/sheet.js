@@ -39,7 +39,13 @@ function SheetPanel({ title, header, footer, isScrollable = true, contentStyle, 
       PanResponder.create({
         onStartShouldSetPanResponder: () => true,
         onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(dy, 0)),
-        onPanResponderRelease: (_, { dy }) => (dy > DISMISS_DISTANCE ? onDismiss() : slideIntoView(offset)),
+        onPanResponderRelease: (_, { dy }) => {
+          // `onDismiss` can keep the sheet open.
+          slideIntoView(offset);
+          if (dy > DISMISS_DISTANCE) {
+            onDismiss();
+          }
+        },
         onPanResponderTerminate: () => slideIntoView(offset),
       }),
     [offset, onDismiss],

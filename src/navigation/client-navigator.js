@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLink } from '@/api/links';
 import { ClientHeader } from '@/components/clients/client-header';
+import { LinkGuard } from '@/components/clients/link-guard';
 import { Screen } from '@/components/screen';
 import { ActivitiesScreen } from '@/screens/activities/activities-screen';
 import { EntriesScreen } from '@/screens/entries/entries-screen';
@@ -24,40 +25,42 @@ export function ClientNavigator({ route }) {
   const isMotionReduced = useIsMotionReduced();
 
   return (
-    <ClientLinkContext value={linkId}>
-      <Screen hasOfflineBanner={false} header={<ClientHeader linkId={linkId} />}>
-        <Tab.Navigator
-          backBehavior="none"
-          screenOptions={{ animationEnabled: !isMotionReduced, lazy: true }}
-          tabBar={(tabBarProps) => <ClientTabBar {...tabBarProps} />}
-        >
-          <Tab.Screen
-            component={OverviewScreen}
-            name={ROUTES.OVERVIEW}
-            options={{ title: t('common.tabs.overview'), icon: 'chart-box' }}
-          />
-          <Tab.Screen
-            component={MessagesScreen}
-            name={ROUTES.MESSAGES}
-            options={{ title: t('common.tabs.messages'), icon: 'message-text', badgeCount: link?.unreadMessageCount }}
-          />
-          <Tab.Screen
-            component={ActivitiesScreen}
-            name={ROUTES.ACTIVITIES}
-            options={{ title: t('common.tabs.activities'), icon: 'clipboard-check' }}
-          />
-          <Tab.Screen
-            component={EntriesScreen}
-            name={ROUTES.ENTRIES}
-            options={{ title: t('common.tabs.entries'), icon: 'notebook', badgeCount: link?.unseenResponseCount }}
-          />
-          <Tab.Screen
-            component={FilesScreen}
-            name={ROUTES.FILES}
-            options={{ title: t('common.tabs.files'), icon: 'folder' }}
-          />
-        </Tab.Navigator>
-      </Screen>
-    </ClientLinkContext>
+    <LinkGuard linkId={linkId}>
+      <ClientLinkContext value={linkId}>
+        <Screen hasOfflineBanner={false} header={<ClientHeader linkId={linkId} />}>
+          <Tab.Navigator
+            backBehavior="none"
+            screenOptions={{ animationEnabled: !isMotionReduced, lazy: true }}
+            tabBar={(tabBarProps) => <ClientTabBar {...tabBarProps} />}
+          >
+            <Tab.Screen
+              component={OverviewScreen}
+              name={ROUTES.OVERVIEW}
+              options={{ title: t('common.tabs.overview'), icon: 'chart-box' }}
+            />
+            <Tab.Screen
+              component={MessagesScreen}
+              name={ROUTES.MESSAGES}
+              options={{ title: t('common.tabs.messages'), icon: 'message-text', badgeCount: link?.unreadMessageCount }}
+            />
+            <Tab.Screen
+              component={ActivitiesScreen}
+              name={ROUTES.ACTIVITIES}
+              options={{ title: t('common.tabs.activities'), icon: 'clipboard-check' }}
+            />
+            <Tab.Screen
+              component={EntriesScreen}
+              name={ROUTES.ENTRIES}
+              options={{ title: t('common.tabs.entries'), icon: 'notebook', badgeCount: link?.unseenResponseCount }}
+            />
+            <Tab.Screen
+              component={FilesScreen}
+              name={ROUTES.FILES}
+              options={{ title: t('common.tabs.files'), icon: 'folder' }}
+            />
+          </Tab.Navigator>
+        </Screen>
+      </ClientLinkContext>
+    </LinkGuard>
   );
 }

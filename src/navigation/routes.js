@@ -23,7 +23,7 @@ export const ROUTES = {
   FILES: 'Files',
 
   INVITE_CLIENT: 'InviteClient',
-  INVITATION_CODE: 'InvitationCode', // { invitationId }
+  INVITATION_CODE: 'InvitationCode', // { invitation }
   INVITATIONS: 'Invitations',
   REDEEM_CODE: 'RedeemCode',
   ENTRY_DETAIL: 'EntryDetail', // { linkId, responseId }

@@ -50,3 +50,8 @@ export function matchesSearch(text, searchText) {
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Joins the non-empty `parts` of a label for screen readers. */
+export function joinPhrases(...parts) {
+  return parts.filter(Boolean).join(', ');
+}

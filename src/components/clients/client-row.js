@@ -1,0 +1,77 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/avatar';
+import { ChipRow } from '@/components/chip-row';
+import { Icon } from '@/components/icon';
+import { TREND_STYLES } from '@/components/overview/trend';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { usePeriodicRender } from '@/hooks/use-periodic-render';
+import { useOutboxItems } from '@/sync/use-outbox';
+import { SPACING } from '@/theme/tokens';
+import { getToday } from '@/utils/dates';
+import { joinDetails, joinPhrases } from '@/utils/text';
+
+import { getClientChips } from './client-chips';
+
+/**
+ * Takes the fields of a `ClientSummary` as props, so that `memo` compares values: a refetch that reorders the list
+ * replaces the objects of unchanged clients.
+ */
+export const ClientRow = memo(function ClientRow({ onOpen, ...client }) {
+  const { linkId, displayName, averageMood, moodTrend, nextSessionAt, lastActivityAt } = client;
+  const { t } = useTranslation();
+  const { timeZone, getDate, formatTime, formatElapsed } = useDateFormatter();
+  const hasFailedItem = useOutboxItems({ linkId }).some((item) => item.status === 'failed');
+
+  usePeriodicRender();
+
+  const chips = getClientChips(client, hasFailedItem);
+  const isSessionToday = !!nextSessionAt && getDate(nextSessionAt) === getToday(timeZone);
+  const details = [
+    isSessionToday && t('clients.sessionAt', { time: formatTime(nextSessionAt) }),
+    lastActivityAt ? t('clients.activeAt', { elapsed: formatElapsed(lastActivityAt) }) : t('clients.noActivity'),
+  ];
+  const mood = averageMood?.toFixed(1);
+  const label = joinPhrases(
+    displayName,
+    ...chips.map((chip) => chip.label),
+    mood && t('clients.averageMood', { mood }),
+    moodTrend && t(`clients.moodTrend.${moodTrend}`),
+    ...details,
+  );
+
+  return (
+    <Touchable aria-label={label} style={styles.row} onPress={() => onOpen(linkId)}>
+      <Avatar name={displayName} />
+      <View style={styles.content}>
+        <View style={styles.heading}>
+          <Text numberOfLines={2} style={styles.name} variant="bodyBold">
+            {displayName}
+          </Text>
+          {mood ? (
+            <View style={styles.mood}>
+              <Text variant="bodyBold">{mood}</Text>
+              {moodTrend ? (
+                <Icon color={TREND_STYLES[moodTrend].color} name={TREND_STYLES[moodTrend].icon} size={18} />
+              ) : null}
+            </View>
+          ) : null}
+        </View>
+        <Text variant="secondary">{joinDetails(...details)}</Text>
+        <ChipRow chips={chips} />
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  content: { flex: 1, gap: 2 },
+  heading: { alignItems: 'flex-start', flexDirection: 'row', gap: SPACING.sm },
+  name: { flex: 1 },
+  mood: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },
+});

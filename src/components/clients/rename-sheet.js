@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { useUpdateLink } from '@/api/links';
+import { Button } from '@/components/button';
+import { ErrorNotice } from '@/components/error-notice';
+import { FormSheet } from '@/forms/form-sheet';
+import { createNameRule } from '@/forms/rules';
+import { TextField } from '@/forms/text-field';
+import { useFormSubmission } from '@/forms/use-form-submission';
+import { useValidatedForm } from '@/forms/use-validated-form';
+import { useSnackbar } from '@/toast/use-snackbar';
+
+const SCHEMA = object({ displayName: createNameRule() });
+
+export function RenameSheet({ link, onClose }) {
+  const { t } = useTranslation();
+  const { showMessage } = useSnackbar();
+  const updateLink = useUpdateLink(link.id);
+  const form = useValidatedForm(SCHEMA, { displayName: link.displayName });
+
+  const { submit, isPending, error } = useFormSubmission(form, async (changes) => {
+    const { displayName } = await updateLink.mutateAsync(changes);
+
+    onClose();
+    showMessage(t('clients.rename.done', { name: displayName }));
+  });
+
+  return (
+    <FormSheet
+      footer={<Button isLoading={isPending} label={t('common.save')} onPress={submit} />}
+      isDirty={form.formState.isDirty}
+      title={t('clients.rename.title')}
+      onClose={onClose}
+    >
+      <TextField
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        control={form.control}
+        enterKeyHint="done"
+        hint={t('clients.rename.hint')}
+        label={t('clients.rename.label')}
+        name="displayName"
+        onSubmitEditing={submit}
+      />
+      <ErrorNotice error={error} />
+    </FormSheet>
+  );
+}

@@ -7,12 +7,13 @@ import pytest
 from midweek.accounts.models import Role
 from midweek.accounts.passwords import BcryptPasswordHasher
 from midweek.core.context import create_runtime
-from midweek.core.migrations import upgrade_schema
 from midweek.core.protocols import Services
 from midweek.core.settings import Settings
 from midweek.files.storage import DirectoryFileStorage
 from midweek.main import create_api
 from tests.support.accounts import create_actor
+from tests.support.auth_flows import AuthFlows
+from tests.support.commands import generate_encryption_key, run_command
 from tests.support.database import create_scratch_database
 from tests.support.stand_ins import FakeClock, RecordingEventPublisher, RecordingMailer, RecordingPushSender
 
@@ -20,32 +21,40 @@ MIN_BCRYPT_ROUNDS = 4
 
 
 @pytest.fixture(scope="session")
-def migrated_database_url():
+def migrated_environment(tmp_path_factory):
+    """The environment variables of a server on whose database `midweek migrate` has run."""
     with create_scratch_database() as url:
-        upgrade_schema(url)
-        yield url
+        environment = {
+            "DATABASE_URL": url,
+            "DATABASE_POOL_SIZE": "10",
+            "JWT_SECRET": secrets.token_urlsafe(32),
+            "ENCRYPTION_KEYS": generate_encryption_key(),
+            "FILE_STORAGE_DIRECTORY": str(tmp_path_factory.mktemp("files")),
+            "SMTP_URL": "smtp://127.0.0.1",
+            "MAIL_FROM": "Midweek <midweek@example.com>",
+            "PUBLIC_URL": "https://midweek.example.com",
+            "REDIS_URL": "",
+        }
+        result = run_command(environment, "migrate")
+        assert result.returncode == 0, result.stderr
+        yield environment
 
 
 @pytest.fixture
-def database_url(migrated_database_url):
+def database_url(migrated_environment):
     """Each test gets its own copy, since the audit log cannot be emptied."""
-    with create_scratch_database(migrated_database_url) as url:
+    with create_scratch_database(migrated_environment["DATABASE_URL"]) as url:
         yield url
 
 
 @pytest.fixture
-def settings(database_url, tmp_path):
-    return Settings(
-        database_url=database_url,
-        database_pool_size=10,
-        jwt_secret=secrets.token_urlsafe(32),
-        encryption_keys=[secrets.token_bytes(32)],
-        file_storage_directory=tmp_path / "files",
-        smtp_url="smtp://127.0.0.1",
-        mail_from="Midweek <midweek@example.com>",
-        public_url="https://midweek.example.com",
-        redis_url=None,
-    )
+def environment(migrated_environment, database_url, tmp_path):
+    return migrated_environment | {"DATABASE_URL": database_url, "FILE_STORAGE_DIRECTORY": str(tmp_path / "files")}
+
+
+@pytest.fixture
+def settings(environment):
+    return Settings(**{name.lower(): value or None for name, value in environment.items()})
 
 
 @pytest.fixture
@@ -114,6 +123,11 @@ def create_http_client(app):
 def http_client(create_http_client):
     """Sends requests without credentials."""
     return create_http_client("203.0.113.1")
+
+
+@pytest.fixture
+def auth_flows(http_client, mailer, clock):
+    return AuthFlows(http_client, mailer, clock)
 
 
 @pytest.fixture

@@ -9,14 +9,14 @@ import socketio
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
-from midweek.accounts import router as accounts
 from midweek.accounts.cleanup import delete_expired_rows_periodically
+from midweek.accounts.router import router as accounts_router
 from midweek.assignments.router import router as assignments_router
 from midweek.companion.router import router as companion_router
-from midweek.core import health
 from midweek.core.body_limits import BodyLimitMiddleware
 from midweek.core.context import Runtime, create_runtime
 from midweek.core.error_handlers import register_error_handlers
+from midweek.core.health import router as health_router
 from midweek.core.middleware import RequestLogMiddleware, SecurityHeadersMiddleware
 from midweek.core.protocols import Services
 from midweek.core.schemas import ErrorResponse
@@ -35,8 +35,8 @@ from midweek.responses.router import router as responses_router
 from midweek.templates.router import router as templates_router
 
 ROUTERS = [
-    health.router,
-    accounts.router,
+    health_router,
+    accounts_router,
     links_router,
     templates_router,
     invitations_router,

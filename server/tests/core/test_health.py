@@ -1,4 +1,7 @@
-from tests.support.database import execute_sql
+from sqlalchemy import make_url
+
+from tests.support.auth_flows import get_error
+from tests.support.database import SERVER_URL, execute_sql
 
 
 async def test_health_is_ok_when_the_database_answers(http_client):
@@ -17,3 +20,9 @@ async def test_first_request_after_terminated_connections_succeeds(practitioner,
     response = await practitioner.get("/health")
 
     assert response.status_code == 200
+
+
+async def test_health_is_503_while_the_database_refuses_connections(http_client, database_url):
+    await execute_sql(SERVER_URL, f"ALTER DATABASE {make_url(database_url).database} ALLOW_CONNECTIONS false")
+
+    assert get_error(await http_client.get("/health")) == (503, "service_unavailable")

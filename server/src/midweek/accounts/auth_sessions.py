@@ -121,11 +121,6 @@ async def set_push_token(context: Context, auth_session_id: UUID, push_token: st
         await context.db_session.exec(update(AuthSession).where(condition).values(push_token=value))
 
 
-async def get_push_tokens(context: Context, account_id: UUID) -> list[str]:
-    result = await context.db_session.exec(select(AuthSession.push_token).where(*_match_unexpired(context, account_id)))
-    return [push_token for push_token in result if push_token]
-
-
 def _match_unexpired(context: Context, account_id: UUID | None) -> tuple[ColumnElement[bool], ...]:
     return col(AuthSession.account_id) == account_id, col(AuthSession.expires_at) > context.now
 

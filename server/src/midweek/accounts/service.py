@@ -16,6 +16,11 @@ async def find_account(context: Context, role: Role, email: str) -> Account | No
     return result.first()
 
 
+async def lock_account(context: Context, account_id: UUID) -> Account:
+    """Serialize the changes to one account's credentials, challenges and auth sessions until the transaction ends."""
+    return await context.db_session.get_one(Account, account_id, with_for_update={"key_share": True})
+
+
 async def create_account(context: Context, role: Role, email: str, password_hash: str) -> Account:
     """Create an account with an empty profile and, for a practitioner, an unconfirmed authenticator."""
     db_session = context.db_session

@@ -1,14 +1,19 @@
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import Enum, event
-from sqlalchemy.exc import DisconnectionError
+import asyncpg
+from sqlalchemy import Enum, event, select
+from sqlalchemy.exc import DisconnectionError, SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 from midweek.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
 ENUM_COLUMN_LENGTH = 32
+
+
+class DatabaseUnavailableError(Exception):
+    """PostgreSQL is unreachable or refused the connection."""
 
 
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
@@ -33,6 +38,14 @@ def _discard_closed_connection(dbapi_connection: Any, *_: object) -> None:
     """Make the pool replace a connection that PostgreSQL closed, without the round trips of `pool_pre_ping`."""
     if dbapi_connection.driver_connection.is_closed():
         raise DisconnectionError
+
+
+async def check_database_connection(engine: AsyncEngine) -> None:
+    try:
+        async with engine.connect() as connection:
+            await connection.execute(select(1))
+    except (OSError, SQLAlchemyError, asyncpg.PostgresError) as error:
+        raise DatabaseUnavailableError(f"cannot query PostgreSQL at DATABASE_URL: {error!r}") from error
 
 
 def create_enum_type(enum_class: type[StrEnum]) -> Any:

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { defineConfig, transformWithOxc } from 'vite';
+import { createLogger, defineConfig, transformWithOxc } from 'vite';
 
 import { previewPort, serverPort, serverUrl } from './dev/scripts/settings.mjs';
 
@@ -18,10 +18,22 @@ const parseJsxPlugin = {
   },
 };
 
+// Closing or reloading a page resets its proxied sockets, which Vite reports with a stack trace.
+const logger = createLogger('warn');
+const customLogger = {
+  ...logger,
+  error(message, options) {
+    if (!['ECONNRESET', 'EPIPE'].includes(options?.error?.code)) {
+      logger.error(message, options);
+    }
+  },
+};
+
 export default defineConfig(({ mode }) => ({
   root: resolvePath('dev'),
   cacheDir: resolvePath(`node_modules/.vite/${serverPort}`),
   clearScreen: false,
+  customLogger,
   plugins: [parseJsxPlugin],
   define: { __DEV__: mode === 'development', global: 'globalThis' },
   resolve: {
@@ -35,7 +47,12 @@ export default defineConfig(({ mode }) => ({
     include: ['react/jsx-runtime'],
     rolldownOptions: { resolve: { extensions }, moduleTypes: { ...moduleTypes, '.png': 'dataurl', '.ttf': 'dataurl' } },
   },
-  build: { chunkSizeWarningLimit: 5000, emptyOutDir: true, minify: false, rolldownOptions: { moduleTypes } },
+  build: {
+    chunkSizeWarningLimit: 5000,
+    emptyOutDir: true,
+    minify: false,
+    rolldownOptions: { moduleTypes, logLevel: 'silent' },
+  },
   server: {
     host: '127.0.0.1',
     port: previewPort,

@@ -18,6 +18,7 @@ body:has(.panel) {
   height: min(844px, 100% - 20px);
   border: 10px solid #05090b;
   border-radius: 48px;
+  background: #05090b;
   box-shadow: 0 0 0 1px #56646e;
 }
 

@@ -62,7 +62,7 @@ export function SimulatorControls() {
       />
       <TextAction
         label="Ask for help"
-        placeholder="Help request, sent with an answer"
+        placeholder="Help request"
         onSubmit={(needHelp) => runAsClient((client) => client.answerSlot({ mood: 3, needHelp }))}
       />
       <TextAction label="Sign up" placeholder="Name, for a new email above" onSubmit={signUp} />

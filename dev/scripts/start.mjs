@@ -66,5 +66,6 @@ await assertPortIsFree(serverPort, 'SERVER_PORT');
 await assertPortIsFree(previewPort, 'PREVIEW_PORT');
 startServer();
 const preview = await createViteServer({ configFile: 'vite.config.mjs' });
+const logins = await waitForLogins();
 await preview.listen();
-printInstructions(await waitForLogins());
+printInstructions(logins);

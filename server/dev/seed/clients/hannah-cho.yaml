@@ -30,6 +30,6 @@ assignments:
         mood: 6
       - { at: 1d 21:15, urge_strength: No urge today, urge_outcome: There was no urge, emotions: [Calm], mood: 6 }
 messages:
-  - { at: 18d 11:05, sender: practitioner, text: I saw your answers and would like to talk today. Can I call at noon? }
+  - { at: 18d 11:05, sender: practitioner, text: "I saw your answers and would like to talk today. Can I call at noon?" }
   - { at: 18d 11:12, sender: client, text: yes. noon works. i’m safe right now }
   - { at: 18d 12:35, sender: practitioner, text: Thank you for talking with me. Keep the plan we made somewhere close. }

@@ -73,4 +73,4 @@ messages:
   - { at: 3d 09:20, sender: practitioner, text: Thank you for telling me. We’ll rehearse it together next time., quote: 4d 21:12 }
   - { at: 2d 09:35, sender: client, text: The view from my walk this morning., file: morning-walk }
   - { at: 26m, sender: client, text: Here are the notes I wanted to read from., file: meeting-notes, is_read: false }
-  - { at: 25m, sender: client, text: Could we start with those today?, is_read: false }
+  - { at: 25m, sender: client, text: "Could we start with those today?", is_read: false }

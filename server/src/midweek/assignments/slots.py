@@ -7,6 +7,7 @@ from enum import StrEnum
 
 ONE_DAY = timedelta(days=1)
 MISSED_SLOT_OFFER_PERIOD = timedelta(days=7)
+MAX_OFFERED_SLOT_COUNT = MISSED_SLOT_OFFER_PERIOD.days + 1
 LATE_RESPONSE_PERIOD = timedelta(days=30)
 
 
@@ -94,7 +95,7 @@ def list_offered_slots(schedule: Schedule, answered_dates: Collection[date], *, 
     """Return the slots that the companion app offers: the due one and those missed recently."""
     return [
         slot
-        for slot in list_recent_slots(schedule, answered_dates, today=today, limit=MISSED_SLOT_OFFER_PERIOD.days + 1)
+        for slot in list_recent_slots(schedule, answered_dates, today=today, limit=MAX_OFFERED_SLOT_COUNT)
         if slot.status is not SlotStatus.COMPLETED
         and _is_answerable_within(MISSED_SLOT_OFFER_PERIOD, schedule, slot.due_date, today)
     ]

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from midweek.accounts.models import Role
-from midweek.core.schemas import ApiModel, DisplayName, Email, Text
+from midweek.core.schemas import ApiModel, DisplayName, Email, Page, Text
 from midweek.invitations.codes import normalize_code
 from midweek.invitations.models import InvitationStatus
 
@@ -41,3 +41,7 @@ class InvitationDetail(ApiModel):
     status: InvitationStatus
     expires_at: datetime
     created_at: datetime
+
+
+class InvitationPage(Page[InvitationDetail]):
+    pending_count: int = Field(description="Received invitations that can be accepted, on all pages.")

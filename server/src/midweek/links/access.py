@@ -48,6 +48,9 @@ class AuthorizedLink:
     def get_client_date(self, instant: datetime) -> date:
         return instant.astimezone(self.client_time_zone).date()
 
+    def get_practitioner_date(self, instant: datetime) -> date:
+        return instant.astimezone(self.practitioner_time_zone).date()
+
     def get_sessions(self, now: datetime) -> SessionSchedule:
         return advance_sessions(self.record.get_session_schedule(), now=now, time_zone=self.practitioner_time_zone)
 
@@ -74,7 +77,7 @@ _OWN_LINKS = (
 _ACTIVE_LINKS = _OWN_LINKS.where(ClientLink.status == LinkStatus.ACTIVE)
 _OWN_LINK_BY_ID = _OWN_LINKS.where(ClientLink.id == bindparam("resource_id"))
 _ACTIVE_LINK_BY_ID = _ACTIVE_LINKS.where(ClientLink.id == bindparam("resource_id"))
-_ACTIVE_LINK_BY_CHANNEL_ID = _ACTIVE_LINKS.where(ClientLink.chat_channel_id == bindparam("resource_id"))
+ACTIVE_LINK_BY_CHANNEL_ID = _ACTIVE_LINKS.where(ClientLink.chat_channel_id == bindparam("resource_id"))
 
 
 async def authorize_link(context: Context, actor: Actor, link_id: UUID, *, for_update: bool = False) -> AuthorizedLink:
@@ -82,7 +85,7 @@ async def authorize_link(context: Context, actor: Actor, link_id: UUID, *, for_u
 
 
 async def authorize_channel(context: Context, actor: Actor, channel_id: UUID) -> AuthorizedLink:
-    return await _authorize(context, actor, _ACTIVE_LINK_BY_CHANNEL_ID, "channel", channel_id, for_update=False)
+    return await _authorize(context, actor, ACTIVE_LINK_BY_CHANNEL_ID, "channel", channel_id, for_update=False)
 
 
 async def authorize_link_restore(context: Context, practitioner: Practitioner, link_id: UUID) -> AuthorizedLink:

@@ -8,7 +8,6 @@ from midweek.core.schemas import ApiModel
 from midweek.overview.statistics import MoodTrend
 from midweek.responses.schemas import HelpRequestDetail, ResponseSummary
 from midweek.templates.measures import Measure, ReliableChange, SeverityBand
-from midweek.templates.models import Category
 
 
 class TriageSection(StrEnum):
@@ -56,15 +55,6 @@ class EmotionCount(ApiModel):
     count: int
 
 
-class JournalExcerpt(ApiModel):
-    response_id: UUID
-    title: str
-    category: Category
-    excerpt: str
-    entry_date: dt.date
-    submitted_at: dt.datetime
-
-
 class BandRange(ApiModel):
     severity_band: SeverityBand
     minimum: int
@@ -97,7 +87,7 @@ class Overview(MoodHistory):
     completion_percent: int | None
     previous_completion_percent: int | None
     emotions: list[EmotionCount]
-    journal_excerpts: list[JournalExcerpt]
+    journal_excerpts: list[ResponseSummary]
     help_requests: list[HelpRequestDetail]
     today_responses: list[ResponseSummary] = Field(
         description="On the session's day, the entries since the window ended; otherwise empty."

@@ -61,6 +61,7 @@ class CompanionResponse(ApiModel):
 
 class ResponseSummary(CompanionResponse):
     seen_by_practitioner: bool
+    has_open_help_request: bool
 
 
 class ResponseDetail(ResponseSummary):

@@ -7,6 +7,7 @@ from importlib.metadata import version
 
 import socketio
 from fastapi import FastAPI
+from fastapi.middleware import Middleware
 from pydantic.alias_generators import to_camel
 
 from midweek.accounts.cleanup import delete_expired_rows_periodically
@@ -52,15 +53,14 @@ ROUTERS = [
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
-    app = create_api()
     socket_server = create_socket_server(settings)
+    app = create_api(Middleware(lambda api: socketio.ASGIApp(socket_server, other_asgi_app=api)))
     app.state.runtime = create_runtime(settings, services, SocketEventPublisher(socket_server))
     register_socket_handlers(socket_server, app.state.runtime)
-    app.add_middleware(lambda api: socketio.ASGIApp(socket_server, other_asgi_app=api))
     return app
 
 
-def create_api() -> FastAPI:
+def create_api(*inner_middleware: Middleware) -> FastAPI:
     """Return the HTTP routes. Serving them requires a `Runtime` in `state.runtime`."""
     api = FastAPI(
         title="Midweek API",
@@ -69,6 +69,12 @@ def create_api() -> FastAPI:
         redirect_slashes=False,
         # Telemetry would export exception messages and validation errors, which can quote health data.
         telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
+        middleware=[
+            Middleware(SecurityHeadersMiddleware),
+            Middleware(RequestLogMiddleware),
+            Middleware(BodyLimitMiddleware),
+            *inner_middleware,
+        ],
         lifespan=_manage_runtime,
         generate_unique_id_function=lambda route: to_camel(route.name),
         responses={
@@ -79,9 +85,6 @@ def create_api() -> FastAPI:
     for router in ROUTERS:
         api.include_router(router)
     register_error_handlers(api)
-    api.add_middleware(BodyLimitMiddleware)
-    api.add_middleware(RequestLogMiddleware)
-    api.add_middleware(SecurityHeadersMiddleware)
     return api
 
 

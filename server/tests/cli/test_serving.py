@@ -1,6 +1,7 @@
 import httpx
 import pytest
 
+from midweek.main import create_app
 from midweek.serving import build_server_config
 from tests.support.auth_flows import EMAIL, WRONG_PASSWORD
 from tests.support.database import execute_sql
@@ -24,3 +25,11 @@ async def test_forwarded_address_counts_only_from_a_trusted_proxy(
 
     (event,) = await execute_sql(database_url, "SELECT ip_address FROM audit_event")
     assert event["ip_address"] == expected_address
+
+
+async def test_http_reply_of_the_socket_server_has_the_security_headers(settings, services):
+    http_client = httpx.AsyncClient(transport=httpx.ASGITransport(create_app(settings, services)))
+
+    response = await http_client.get("http://midweek/socket.io/?EIO=4&transport=polling")
+
+    assert (response.status_code, response.headers["Cache-Control"]) == (400, "no-store")

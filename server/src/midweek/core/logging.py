@@ -1,8 +1,8 @@
 """Logs hold route templates, ids, statuses and durations: never a body, query string, name, email or token."""
 
+import copy
 import logging
 import traceback
-from typing import Any
 
 
 def describe_exception(error: BaseException) -> str:
@@ -20,8 +20,15 @@ def describe_exception(error: BaseException) -> str:
 class RedactingFormatter(logging.Formatter):
     """Applies `describe_exception` to the exceptions that libraries log."""
 
-    def formatException(self, ei: Any) -> str:  # noqa: N802
-        return describe_exception(ei[1]) if ei[1] else ""
+    def format(self, record: logging.LogRecord) -> str:
+        if record.exc_info and record.exc_info[1]:
+            error = record.exc_info[1]
+            record = copy.copy(record)
+            record.exc_text = describe_exception(error)
+            if record.name == "asyncio":
+                # Its message holds the repr of the exception or of a callback's arguments.
+                record.msg, record.args = "unhandled exception in the event loop", None
+        return super().format(record)
 
 
 def configure_logging() -> None:

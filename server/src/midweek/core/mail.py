@@ -1,3 +1,4 @@
+import asyncio
 import logging
 from email.headerregistry import Address
 from email.message import EmailMessage
@@ -30,16 +31,16 @@ class SmtpMailer:
 
     async def send_mail(self, mail: Mail) -> None:
         try:
-            await aiosmtplib.send(
-                self._build_message(mail),
-                hostname=self._hostname,
-                port=self._smtp_url.port,
-                username=self._smtp_url.username and unquote(self._smtp_url.username),
-                password=self._smtp_url.password and unquote(self._smtp_url.password),
-                use_tls=self._uses_implicit_tls,
-                start_tls=self.requires_starttls,
-                timeout=SMTP_TIMEOUT_SECONDS,
-            )
+            async with asyncio.timeout(SMTP_TIMEOUT_SECONDS):
+                await aiosmtplib.send(
+                    self._build_message(mail),
+                    hostname=self._hostname,
+                    port=self._smtp_url.port,
+                    username=self._smtp_url.username and unquote(self._smtp_url.username),
+                    password=self._smtp_url.password and unquote(self._smtp_url.password),
+                    use_tls=self._uses_implicit_tls,
+                    start_tls=self.requires_starttls,
+                )
         except (aiosmtplib.SMTPException, OSError) as error:
             logger.error("SMTP delivery through %s failed: %s", self._hostname, describe_exception(error))
             raise MailUnavailableError(f"SMTP delivery failed with {type(error).__name__}") from error

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { openAccount } from '@/auth/open-account';
 
@@ -8,7 +8,7 @@ import { ACCOUNT_ID } from '../support/test-environment';
 export const replyInvalidCredentials = (message) => [401, { code: 'invalid_credentials', message }];
 
 export async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function fillField(label, text) {

@@ -20,7 +20,10 @@ async function launchSignedOut() {
   api.onPost('/auth/signup').reply(200, { challengeToken: 'email-1' });
   api.onPost('/auth/email/verify').reply(200, { challengeToken: 'enroll-1', totpUri: TOTP_URI });
   api.onGet('/me').reply(200, { ...PRACTITIONER, displayName: '', credential: null, isProfileComplete: false });
-  api.onPatch('/me').reply(200, PRACTITIONER);
+  api.onPatch('/me').reply(() => {
+    api.onGet('/me').reply(200, PRACTITIONER);
+    return [200, PRACTITIONER];
+  });
   return { ...environment, ...(await renderApp(environment, { isSignedIn: false })) };
 }
 

@@ -1,5 +1,4 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { useApiClient } from '@/api/api-client-context';
 import { queryKeys } from '@/api/query-keys';
@@ -7,8 +6,6 @@ import { getLastContiguousSequence, mergeMessages } from '@/chat/thread';
 import { patchQuery } from '@/sync/patch-query';
 
 const PAGE_SIZE = 50;
-
-const keepNewestPage = (thread) => thread.slice(-PAGE_SIZE);
 
 /** @returns {Promise<import('@/chat/thread').Message[]>} */
 async function fetchMessagePage(apiClient, channelId, range) {
@@ -32,22 +29,12 @@ async function fetchLatestMessages(apiClient, channelId, cachedThread) {
 /** The link's thread: its newest messages, and the older ones that `useLoadOlderMessages` adds. */
 export function useThread({ linkId, channelId }) {
   const apiClient = useApiClient();
-  const queryClient = useQueryClient();
-
-  // A refetch does not renew older pages, so they are dropped on leaving.
-  useEffect(() => () => patchQuery(queryClient, queryKeys.messages(linkId), keepNewestPage), [linkId, queryClient]);
-
   return useQuery({
     queryKey: queryKeys.messages(linkId),
-    queryFn: async ({ queryKey }) => {
-      const getCachedThread = () => queryClient.getQueryData(queryKey) ?? [];
-      const messages = await fetchLatestMessages(apiClient, channelId, getCachedThread());
-      return mergeMessages(getCachedThread(), messages);
-    },
-    enabled: Boolean(channelId),
-    meta: { trimForStorage: keepNewestPage },
-    // The default compares by index, so loading older messages would replace every message object.
-    structuralSharing: false,
+    queryFn: ({ client, queryKey }) => fetchLatestMessages(apiClient, channelId, client.getQueryData(queryKey) ?? []),
+    // Merging at the moment of the write keeps older pages, and messages that arrived during the fetch.
+    structuralSharing: (thread, messages) => mergeMessages(thread ?? [], messages),
+    meta: { trimForStorage: (thread) => thread.slice(-PAGE_SIZE) },
   });
 }
 
@@ -57,10 +44,7 @@ export function useLoadOlderMessages({ linkId, channelId }) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (before) => fetchMessagePage(apiClient, channelId, { before }),
-    onSuccess: (messages, before) =>
-      patchQuery(queryClient, queryKeys.messages(linkId), (thread) =>
-        // The thread is trimmed if the screen closed meanwhile, and the page would leave a gap.
-        thread[0].sequence === before ? mergeMessages(thread, messages) : thread,
-      ),
+    onSuccess: (messages) =>
+      patchQuery(queryClient, queryKeys.messages(linkId), (thread) => mergeMessages(thread, messages)),
   });
 }

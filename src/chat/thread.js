@@ -3,7 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 // A thread is the cached part of a channel: its messages in ascending `sequence`. The server numbers a channel's
 // messages from 1 without gaps.
 
-/** @typedef {import('@/api/schema').components['schemas']['MessageRead']} Message */
+/** @typedef {import('@/api/schema').components['schemas']['MessageDetail']} Message */
 
 /**
  * Returns the union of both lists. An unchanged message keeps its identity, so its row does not re-render.
@@ -15,9 +15,11 @@ export function mergeMessages(thread, messages) {
   const messagesBySequence = new Map(thread.map((message) => [message.sequence, message]));
   for (const message of messages) {
     const cachedMessage = messagesBySequence.get(message.sequence);
-    // An acknowledgement or a page can be older than a read receipt that was already applied.
-    const readBy = [...new Set([...(cachedMessage?.readBy ?? []), ...message.readBy])];
-    messagesBySequence.set(message.sequence, replaceEqualDeep(cachedMessage, { ...message, readBy }));
+    if (message !== cachedMessage) {
+      // An acknowledgement or a page can be older than a read receipt that was already applied.
+      const readBy = [...new Set([...(cachedMessage?.readBy ?? []), ...message.readBy])];
+      messagesBySequence.set(message.sequence, replaceEqualDeep(cachedMessage, { ...message, readBy }));
+    }
   }
   return [...messagesBySequence.values()].sort((first, second) => first.sequence - second.sequence);
 }

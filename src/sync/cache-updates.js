@@ -19,16 +19,20 @@ export function createCacheUpdates(queryClient, accountId) {
     queryClient.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
   }
 
-  function updateClient(linkId, getChanges) {
-    patchAndRestartFetch(queryKeys.clients, (clients) =>
-      clients.map((client) => (client.linkId === linkId ? { ...client, ...getChanges(client) } : client)),
-    );
-  }
+  function updateUnreadCount(linkId, getCount, clientChanges) {
+    const findClient = () => queryClient.getQueryData(queryKeys.clients)?.find((client) => client.linkId === linkId);
+    const hasUnreadMessages = () => findClient()?.unreadMessageCount > 0;
+    const withNewCount = (record) => ({ ...record, unreadMessageCount: getCount(record.unreadMessageCount) });
+    const hadUnreadMessages = hasUnreadMessages();
 
-  function updateUnreadCount(linkId, getCount) {
-    const getChanges = ({ unreadMessageCount }) => ({ unreadMessageCount: getCount(unreadMessageCount) });
-    updateClient(linkId, getChanges);
-    patchAndRestartFetch(queryKeys.link(linkId), (link) => ({ ...link, ...getChanges(link) }));
+    patchAndRestartFetch(queryKeys.link(linkId), withNewCount);
+    patchAndRestartFetch(queryKeys.clients, (clients) =>
+      clients.map((client) => (client.linkId === linkId ? { ...withNewCount(client), ...clientChanges } : client)),
+    );
+    // The server's triage order depends on whether a client has unread messages.
+    if (hasUnreadMessages() !== hadUnreadMessages) {
+      invalidateQueries(queryKeys.clients);
+    }
   }
 
   function addToThread(message) {
@@ -69,8 +73,7 @@ export function createCacheUpdates(queryClient, accountId) {
     handleNewMessage(message) {
       addToThread(message);
       if (message.senderRole === 'client') {
-        updateClient(message.linkId, () => ({ lastActivityAt: message.createdAt }));
-        updateUnreadCount(message.linkId, (count) => count + 1);
+        updateUnreadCount(message.linkId, (count) => count + 1, { lastActivityAt: message.createdAt });
       }
     },
 

@@ -24,6 +24,15 @@ test('an incoming message changes one item of the client list, without a refetch
   expect(isInvalidated(queryClient, queryKeys.clients)).toBe(false);
 });
 
+test('a first unread message invalidates the client list, whose order it changes', async () => {
+  const { queryClient, socketServer } = await startSyncHarness();
+  queryClient.setQueryData(queryKeys.clients, CLIENTS);
+
+  socketServer.emit('message:new', buildClientMessage(1, { linkId: 'link-2' }));
+
+  expect(isInvalidated(queryClient, queryKeys.clients)).toBe(true);
+});
+
 test("the practitioner's read receipt sets the unread count", async () => {
   const { queryClient, socketServer } = await startSyncHarness();
   queryClient.setQueryData(queryKeys.clients, CLIENTS);

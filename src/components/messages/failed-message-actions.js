@@ -13,16 +13,13 @@ export function FailedMessageActions({ item }) {
   const requestConfirmation = useConfirm();
   const { deleteItem, retryItem } = useOutbox();
 
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion() {
+    requestConfirmation({
       title: t('messages.deleteTitle'),
       message: t('messages.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      deleteItem(item.id);
-    }
+    }).then((isConfirmed) => isConfirmed && deleteItem(item.id));
   }
 
   return (

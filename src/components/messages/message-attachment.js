@@ -9,8 +9,6 @@ import { createStyleHook } from '@/theme/create-style-hook';
 import { RADIUS, SPACING } from '@/theme/tokens';
 import { isImage } from '@/utils/files';
 
-const WIDTH = 240;
-
 export function MessageAttachment({ file, linkId }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
@@ -28,7 +26,7 @@ export function MessageAttachment({ file, linkId }) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  attachment: { borderRadius: RADIUS.control, marginTop: SPACING.xs, maxWidth: '100%', width: WIDTH },
+  attachment: { borderRadius: RADIUS.control, marginTop: SPACING.xs },
   document: { backgroundColor: colors.surface, padding: SPACING.sm },
   // A fixed height keeps the list still while the image loads.
   image: { height: 180 },

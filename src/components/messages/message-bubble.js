@@ -36,7 +36,14 @@ export function MessageBubble({ message, linkId, clientName }) {
   });
 
   return (
-    <View style={[styles.bubble, isOwn ? styles.own : styles.incoming, { backgroundColor: colors[look.background] }]}>
+    <View
+      style={[
+        styles.bubble,
+        isOwn ? styles.own : styles.incoming,
+        attachment && styles.withAttachment,
+        { backgroundColor: colors[look.background] },
+      ]}
+    >
       {quote ? <QuotedEntry color={look.foreground} linkId={linkId} quote={quote} /> : null}
       {attachment ? <MessageAttachment file={attachment} linkId={linkId} /> : null}
       {isAttachmentRemoved ? (
@@ -73,6 +80,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.sm,
   },
+  withAttachment: { width: 284 },
   own: { borderBottomRightRadius: SPACING.xs },
   incoming: { borderBottomLeftRadius: SPACING.xs },
   line: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },

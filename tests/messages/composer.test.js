@@ -1,0 +1,99 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { LINK_ID } from './message-fixtures';
+import {
+  createMessagingEnvironment,
+  getComposer,
+  LINK,
+  navigateToMessages,
+  openMessages,
+  pressButton,
+  typeMessage,
+} from './open-messages';
+
+const FILE = {
+  id: 'file-1',
+  linkId: LINK_ID,
+  name: 'Plan.pdf',
+  mimeType: 'application/pdf',
+  sizeBytes: 2048,
+  storageKey: 'key-1',
+};
+
+async function openWithAttachment() {
+  const environment = createMessagingEnvironment();
+  environment.api.onPost(`/links/${LINK_ID}/files`).reply(201, FILE);
+  environment.services.filePicker.enqueueFile({ name: FILE.name });
+  await openMessages(environment);
+  await pressButton('Attach a file');
+  await pressButton(/Choose a PDF/);
+  await screen.findByText('Plan.pdf');
+  return environment;
+}
+
+test('a draft survives a relaunch', async () => {
+  const { relaunch } = await openMessages(createMessagingEnvironment());
+  await typeMessage('Unfinished');
+
+  await relaunch();
+  await navigateToMessages();
+
+  await waitFor(() => expect(getComposer()).toHaveDisplayValue('Unfinished'));
+});
+
+test('a burst of keystrokes sends one typing event', async () => {
+  const environment = createMessagingEnvironment();
+  await openMessages(environment);
+
+  for (const text of ['H', 'He', 'Hel']) {
+    await typeMessage(text);
+  }
+
+  expect(environment.socketServer.getPayloads('typing')).toHaveLength(1);
+});
+
+test('an attachment can be sent without text', async () => {
+  const { socketServer } = await openWithAttachment();
+
+  await pressButton('Send message');
+
+  expect(socketServer.getPayloads('message:send')).toMatchObject([{ text: '', attachmentKey: 'key-1' }]);
+});
+
+test('removing an attachment from the draft deletes the shared file', async () => {
+  const { api } = await openWithAttachment();
+  api.onDelete('/files/file-1').reply(204);
+
+  await pressButton('Remove Plan.pdf');
+
+  await waitFor(() => expect(api.history.delete.map(({ url }) => url)).toEqual(['/files/file-1']));
+});
+
+test('removing an attachment offline says that the file is still shared', async () => {
+  const environment = await openWithAttachment();
+  await environment.setOnline(false);
+
+  await pressButton('Remove Plan.pdf');
+
+  expect(await screen.findByText('Plan.pdf is still shared. You can delete it under Files.')).toBeOnTheScreen();
+});
+
+test("with the practitioner's switch off, a note replaces the composer and opens Settings", async () => {
+  await openMessages(createMessagingEnvironment({ practitioner: { messagingEnabled: false } }));
+  expect(screen.queryByLabelText('Message')).toBeNull();
+
+  await pressButton('Open Settings');
+
+  expect(await screen.findByRole('tab', { name: 'Settings', selected: true })).toBeOnTheScreen();
+});
+
+test("with the link's switch off, the note turns messaging on", async () => {
+  const environment = createMessagingEnvironment({ link: { messagingEnabled: false } });
+  environment.api.onPatch(`/links/${LINK_ID}`, { messagingEnabled: true }).reply(200, LINK);
+  await openMessages(environment);
+  expect(screen.getByText('Messaging is off for Maya')).toBeOnTheScreen();
+
+  await pressButton('Turn on messaging');
+
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+});

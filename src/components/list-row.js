@@ -4,6 +4,7 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { SPACING } from '@/theme/tokens';
+import { joinPhrases } from '@/utils/text';
 
 /**
  * `trailing` is display-only and part of the row's touch target. `accessory` is a control of its own beside that target,
@@ -28,6 +29,7 @@ export function ListRow({
     <View style={styles.row}>
       <Container
         accessible
+        aria-label={onPress ? joinPhrases(title, subtitle) : undefined}
         style={[styles.main, !!accessory && styles.mainBesideAccessory]}
         onPress={onPress}
         {...rowProps}

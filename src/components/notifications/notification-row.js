@@ -7,7 +7,7 @@ import { ListRow } from '@/components/list-row';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { RADIUS } from '@/theme/tokens';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, joinPhrases } from '@/utils/text';
 
 const TILES_BY_KIND = {
   message: { icon: 'message-text-outline', tone: 'primary' },
@@ -25,7 +25,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, onO
 
   return (
     <ListRow
-      aria-label={joinDetails(title, subtitle, !read && t('notifications.unread'))}
+      aria-label={joinPhrases(title, subtitle, !read && t('notifications.unread'))}
       leading={<IconTile isRound {...TILES_BY_KIND[kind]} />}
       subtitle={subtitle}
       title={title}

@@ -8,6 +8,7 @@ import { usePreference } from '@/components/settings/use-preference';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { SPACING } from '@/theme/tokens';
+import { joinPhrases } from '@/utils/text';
 
 const DELAYS_IN_MINUTES = Array.from({ length: 15 }, (_, index) => index + 1);
 
@@ -15,6 +16,7 @@ export function AutoLockRow() {
   const { t } = useTranslation();
   const [delayMinutes, setDelayMinutes] = usePreference('autoLockMinutes');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const valueText = t('settings.autoLock.value', { count: delayMinutes });
   const title = t('settings.autoLock.title');
 
   function selectDelay(minutes) {
@@ -26,11 +28,12 @@ export function AutoLockRow() {
     <>
       <ListRow
         hasChevron
+        aria-label={joinPhrases(title, valueText)}
         icon="lock-clock"
         title={title}
         trailing={
           <Text color="secondaryText" variant="note">
-            {t('settings.autoLock.value', { count: delayMinutes })}
+            {valueText}
           </Text>
         }
         onPress={() => setIsSheetOpen(true)}

@@ -1,0 +1,32 @@
+import { countCodePoints, getFirstName, getInitials, matchesSearch } from '@/utils/text';
+
+test.each([
+  ['Tomás Ferreira', 'TOMAS'],
+  ['Tomas Ferreira', 'tomás'],
+  ['Søren Łukasz', 'lukasz soren'],
+  ['Aisha O’Brien', "o'brien "],
+  ['测试', '测'],
+])('%s matches the search %s', (text, searchText) => {
+  expect(matchesSearch(text, searchText)).toBe(true);
+});
+
+test('a search needs every word to match', () => {
+  expect(matchesSearch('Maya Okafor', 'maya reyes')).toBe(false);
+});
+
+test.each([
+  ['Maya Okafor', 'MO'],
+  ['Dr. Ana de la Cruz', 'AC'],
+  ['maya', 'M'],
+  ['𠮷田 太郎', '𠮷太'],
+])('the initials of %s are %s', (name, initials) => {
+  expect(getInitials(name)).toBe(initials);
+});
+
+test('a title is not a first name', () => {
+  expect(getFirstName('Dr. Ana Cruz')).toBe('Ana');
+});
+
+test('an emoji counts as one code point', () => {
+  expect(countCodePoints('🙂🙂')).toBe(2);
+});

@@ -4,18 +4,18 @@ import { Text } from '@/components/text';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
 
-export function FilterChip({ label, isSelected, role = 'radio', onPress }) {
+export function FilterChip({ label, isSelected, role = 'radio', style, onPress }) {
   const styles = useStyles();
 
   return (
     <Pressable
       aria-checked={isSelected}
       role={role}
-      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       onPress={onPress}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        <Text color={isSelected ? 'onPrimary' : 'text'} variant="label">
+        <Text isCentered color={isSelected ? 'onPrimary' : 'text'} variant="label">
           {label}
         </Text>
       </View>

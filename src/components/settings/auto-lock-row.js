@@ -47,6 +47,7 @@ export function AutoLockRow() {
                 key={minutes}
                 isSelected={minutes === delayMinutes}
                 label={t('settings.autoLock.option', { count: minutes })}
+                style={styles.option}
                 onPress={() => selectDelay(minutes)}
               />
             ))}
@@ -59,4 +60,5 @@ export function AutoLockRow() {
 
 const styles = StyleSheet.create({
   options: { columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  option: { flexBasis: '30%', flexGrow: 1 },
 });

@@ -214,14 +214,16 @@ button.push {
   position: absolute;
   inset: 0;
   display: flex;
-  align-items: flex-end;
+  flex-direction: column;
+  align-items: center;
+  justify-content: center;
   gap: 8px;
-  padding: 12px;
   background: radial-gradient(circle, #3a464e, #10171b);
 }
 
 .qr-scanner :is(input, button) {
-  min-width: 0;
+  box-sizing: border-box;
+  width: 132px;
   height: 44px;
   padding: 0 12px;
   border: 0;
@@ -230,10 +232,6 @@ button.push {
   color: var(--text);
   font: inherit;
   font-size: 14px;
-}
-
-.qr-scanner input {
-  flex: 1;
 }
 
 .pdf-viewer {

@@ -2,7 +2,7 @@
 export function QrScanner({ onScan }) {
   return (
     <form action={(formData) => onScan(formData.get('text'))} className="qr-scanner">
-      <input required aria-label="QR code contents" name="text" placeholder="midweek://invite/CODE" />
+      <input required aria-label="QR code contents" name="text" placeholder="QR contents" />
       <button type="submit">Simulate scan</button>
     </form>
   );

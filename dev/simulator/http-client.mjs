@@ -6,6 +6,9 @@ export function createHttpClient(apiUrl, headers = {}) {
   http.interceptors.response.use(
     (response) => response.data,
     (error) => {
+      if (!axios.isAxiosError(error)) {
+        throw error;
+      }
       const { method, url } = error.config;
       const details = error.response ? `${error.status} ${JSON.stringify(error.response.data)}` : error.code;
       const message = `${method.toUpperCase()} ${url} failed: ${details}`;

@@ -50,7 +50,9 @@ export function createSimulatedClient({ apiUrl, accessToken, headers }) {
   }
 
   async function uploadFile(file) {
-    return http.postForm(`/links/${(await getLink()).id}/files`, { file });
+    const formData = new FormData();
+    formData.append('file', file);
+    return http.post(`/links/${(await getLink()).id}/files`, formData);
   }
 
   return {

@@ -2,6 +2,7 @@
 
 from dev.logins import LOGINS
 from midweek.accounts.auth_sessions import issue_tokens, start_auth_session
+from midweek.accounts.authenticators import generate_recovery_codes
 from midweek.accounts.models import Account, Authenticator, Client, Credential, Practitioner, Role
 from midweek.accounts.schemas import TokenResponse
 from midweek.accounts.service import create_account
@@ -27,7 +28,9 @@ async def create_complete_account(context: Context, specification: AccountSpecif
     else:
         practitioner = await db_session.get_one(Practitioner, account.id)
         practitioner.sqlmodel_update(profile_fields | {"credential": Credential.COUNSELOR})
-        (await db_session.get_one(Authenticator, account.id)).confirmed_at = context.now
+        authenticator = await db_session.get_one(Authenticator, account.id)
+        authenticator.confirmed_at = context.now
+        generate_recovery_codes(authenticator)
     return account
 
 

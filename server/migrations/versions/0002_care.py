@@ -114,6 +114,7 @@ def upgrade() -> None:
         sa.Column("cutoff_date", sa.Date(), nullable=True),
         sa.Column("note", sa.LargeBinary(), nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
+        sa.Column("response_count", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["link_id"], ["client_link.id"]),
         sa.ForeignKeyConstraint(["practitioner_id"], ["practitioner.id"]),

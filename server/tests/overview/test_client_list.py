@@ -140,3 +140,12 @@ async def test_query_count_is_the_same_for_1_client_as_for_20(link, create_link,
     clock.advance_time(days=6)
 
     assert await count_queries() == single_client_count
+
+
+async def test_replaced_response_counts_once(link):
+    assignment = await link.assign()
+    await link.answer(assignment, {"mood": 3})
+
+    await link.answer(assignment, {"mood": 4})
+
+    assert (await link.get_summary())["responseCountSinceLastSession"] == 1

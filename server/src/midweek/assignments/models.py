@@ -65,6 +65,8 @@ class Assignment(SQLModel, table=True):
     cutoff_date: date | None = None
     note: str = Field(default="", sa_type=EncryptedText, repr=False)
     status: AssignmentStatus = Field(default=AssignmentStatus.ACTIVE, sa_type=create_enum_type(AssignmentStatus))
+    response_count: int = 0
+    """Kept here so that no read has to count a history of responses."""
     created_at: datetime
 
     def get_schedule(self) -> Schedule:

@@ -34,15 +34,14 @@ MAX_SLOT_RANGE = timedelta(days=731)
 
 # Correlated with Assignment: enough of its latest answered dates to give its recent and offered slots their status.
 RECENT_ANSWERED_DATES = func.array(
-    select(Response.due_date)
+    select(col(Response.due_date))
     .where(Response.assignment_id == Assignment.id)
     .order_by(col(Response.due_date).desc())
     .limit(max(RECENT_SLOT_COUNT, MAX_OFFERED_SLOT_COUNT))
     .scalar_subquery(),
     type_=ARRAY(Date),
 )
-_RESPONSE_COUNT = select(func.count()).where(Response.assignment_id == Assignment.id).scalar_subquery()
-_DETAILS = select(Assignment, TemplateVersion, _RESPONSE_COUNT, RECENT_ANSWERED_DATES).join(TemplateVersion)
+_DETAILS = select(Assignment, TemplateVersion, RECENT_ANSWERED_DATES).join(TemplateVersion)
 
 
 def is_running_since(start_date: date) -> ColumnElement[bool]:
@@ -84,7 +83,7 @@ async def list_assignment_slots(
         raise ValidationFailedError({"endDate": reason})
 
     result = await context.db_session.exec(
-        select(Response.due_date).where(
+        select(col(Response.due_date)).where(
             Response.assignment_id == assignment.id, col(Response.due_date).between(start_date, end_date)
         )
     )
@@ -127,12 +126,7 @@ async def _list_link_offered_slots(context: Context, link: AuthorizedLink) -> li
 
 
 def _build_detail(
-    assignment: Assignment,
-    version: TemplateVersion,
-    response_count: int,
-    answered_dates: Collection[date],
-    *,
-    today: date,
+    assignment: Assignment, version: TemplateVersion, answered_dates: Collection[date], *, today: date
 ) -> AssignmentDetail:
     schedule, status = assignment.get_schedule(), assignment.get_status(today)
     recent_slots = list_recent_slots(schedule, answered_dates, today=today, limit=RECENT_SLOT_COUNT)
@@ -142,7 +136,6 @@ def _build_detail(
         title=version.title,
         category=version.category,
         paused_since=schedule.pause_intervals[-1].start_date - ONE_DAY if status is AssignmentStatus.PAUSED else None,
-        response_count=response_count,
         due_slot_count=count_slots(schedule, today=today),
         recent_slots=[SlotSummary.model_validate(slot) for slot in recent_slots],
     )

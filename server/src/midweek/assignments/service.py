@@ -77,8 +77,9 @@ async def pause_link_assignments(context: Context, link: AuthorizedLink) -> None
             _pause_assignment(assignment, today)
 
 
-def complete_if_once(assignment: Assignment) -> None:
-    """Record that `assignment` has received a response."""
+def record_answered_slot(assignment: Assignment) -> None:
+    """Account for the first response to one of the assignment's slots."""
+    assignment.response_count += 1
     if assignment.recurrence is Recurrence.ONCE:
         assignment.status = AssignmentStatus.COMPLETED
 

@@ -101,4 +101,4 @@ def _count_occurrences_before(series: SessionSeries, boundary_date: date, time_z
 def _shift_series(series: SessionSeries, occurrence_count: int, time_zone: ZoneInfo) -> SessionSeries:
     # Adding a timedelta to a zoned datetime keeps its wall-clock time across a DST change.
     anchor_at = series.anchor_at.astimezone(time_zone) + timedelta(weeks=series.interval_weeks * occurrence_count)
-    return replace(series, anchor_at=anchor_at.astimezone(UTC))
+    return SessionSeries(anchor_at.astimezone(UTC), series.interval_weeks)

@@ -1,11 +1,11 @@
 """Reads the recent activity of many links at once. Each figure comes from one index range."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import date, datetime
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Date, DateTime, ScalarSelect, Select, Uuid, bindparam, column, func, true
+from sqlalchemy import ARRAY, Date, DateTime, ScalarSelect, Select, Uuid, bindparam, case, column, func, true
 from sqlmodel import col, select
 
 from midweek.assignments.models import Assignment, AssignmentStatus
@@ -13,6 +13,7 @@ from midweek.assignments.queries import RECENT_ANSWERED_DATES
 from midweek.assignments.slots import find_due_slot
 from midweek.core.context import Context
 from midweek.links.access import AuthorizedLink
+from midweek.links.sessions import SessionSchedule
 from midweek.messages.models import Channel
 from midweek.overview.window import WINDOW_DAY_COUNT
 from midweek.responses.help_requests import IS_OPEN, IS_SELF_HARM
@@ -36,10 +37,10 @@ _LINKS = (
     func.unnest(
         bindparam("link_ids", type_=ARRAY(Uuid)),
         bindparam("channel_ids", type_=ARRAY(Uuid)),
-        bindparam("count_start_times", type_=ARRAY(DateTime(timezone=True))),
+        bindparam("last_session_times", type_=ARRAY(DateTime(timezone=True))),
         bindparam("client_dates", type_=ARRAY(Date)),
     )
-    .table_valued("id", "channel_id", "count_start_time", column("today", Date))
+    .table_valued("id", "channel_id", "last_session_at", column("today", Date))
     .render_derived(name="link")
 )
 _IS_LINK_RESPONSE = col(Response.link_id) == _LINKS.c.id
@@ -59,6 +60,17 @@ def _select_mood_values(*, days_ago: int) -> ScalarSelect[Any]:
     )
 
 
+_RESPONSE_COUNT_SINCE_LAST_SESSION = case(
+    (
+        _LINKS.c.last_session_at.is_(None),
+        select(func.coalesce(func.sum(Assignment.response_count), 0))
+        .where(col(Assignment.link_id) == _LINKS.c.id)
+        .scalar_subquery(),
+    ),
+    else_=select(func.count())
+    .where(_IS_LINK_RESPONSE, col(Response.created_at) >= _LINKS.c.last_session_at)
+    .scalar_subquery(),
+)
 _OPEN_HELP_REQUESTS = (
     select(
         func.count().label("request_count"),
@@ -72,9 +84,7 @@ _ACTIVITY: Select[*tuple[Any, ...]] = (
     Select(
         _LINKS.c.id,
         select(func.max(Response.submitted_at)).where(_IS_LINK_RESPONSE).scalar_subquery(),
-        select(func.count())
-        .where(_IS_LINK_RESPONSE, col(Response.created_at) >= _LINKS.c.count_start_time)
-        .scalar_subquery(),
+        _RESPONSE_COUNT_SINCE_LAST_SESSION,
         func.array(_select_mood_values(days_ago=0)),
         func.array(_select_mood_values(days_ago=WINDOW_DAY_COUNT)),
         *_OPEN_HELP_REQUESTS.c,
@@ -87,17 +97,17 @@ _ACTIVITY: Select[*tuple[Any, ...]] = (
 )
 
 
-async def get_client_activities(context: Context, links: Sequence[AuthorizedLink]) -> dict[UUID, ClientActivity]:
-    """Return each link's activity by its id, in one query."""
+async def get_client_activities(
+    context: Context, links: Sequence[AuthorizedLink], sessions: Mapping[UUID, SessionSchedule]
+) -> dict[UUID, ClientActivity]:
+    """Return each link's activity in one query. Both `sessions` and the result are keyed by link id."""
     connection = await context.db_session.connection()
     result = await connection.execute(
         _ACTIVITY,
         {
             "link_ids": [link.id for link in links],
             "channel_ids": [link.record.chat_channel_id for link in links],
-            "count_start_times": [
-                link.get_sessions(context.now).last_session_at or link.record.created_at for link in links
-            ],
+            "last_session_times": [sessions[link.id].last_session_at for link in links],
             "client_dates": [link.get_client_date(context.now) for link in links],
         },
     )

@@ -36,14 +36,15 @@ _SECTIONS = {
 async def list_clients(context: Context, practitioner: Practitioner) -> list[ClientSummary]:
     now = context.now
     links = await list_authorized_links(context, practitioner)
-    activities = await get_client_activities(context, links)
+    sessions = {link.id: link.get_sessions(now) for link in links}
+    activities = await get_client_activities(context, links, sessions)
     links_without_recent_response = [link for link in links if not _has_recent_response(link, activities[link.id], now)]
     due_start_dates = await get_due_assignment_start_dates(context, links_without_recent_response)
     await record_audit_event(context, actor_id=practitioner.id, action=AuditAction.LIST, resource_type="link")
 
     ranked_summaries = []
     for link in links:
-        activity, next_session_at = activities[link.id], link.get_sessions(now).next_session_at
+        activity, next_session_at = activities[link.id], sessions[link.id].next_session_at
         priority, priority_time = _get_priority(link, activity, next_session_at, now)
         summary = ClientSummary(
             link_id=link.id,

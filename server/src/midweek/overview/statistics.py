@@ -1,17 +1,13 @@
-"""The figures of the overview and the client list. Means are exact fractions until they are rounded for display."""
+"""The figures of the overview and the client list. Integer arithmetic keeps thresholds and rounding exact."""
 
-import math
 from collections import Counter
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from datetime import date
 from enum import StrEnum
-from fractions import Fraction
 
 from midweek.assignments.slots import Recurrence, Schedule, Slot, SlotStatus, list_slots
 from midweek.overview.window import Window
-
-MOOD_TREND_THRESHOLD = Fraction(1, 2)
 
 
 class MoodTrend(StrEnum):
@@ -30,26 +26,24 @@ class Completion:
     def percent(self) -> int | None:
         if self.due_slot_count == 0:
             return None
-        return _round_half_up(Fraction(100 * self.response_count, self.due_slot_count))
-
-
-def compute_mean(values: Collection[int]) -> Fraction | None:
-    return Fraction(sum(values), len(values)) if values else None
+        return _divide_half_up(100 * self.response_count, self.due_slot_count)
 
 
 def compute_average_mood(mood_values: Collection[int]) -> float | None:
     """Return the mean of `mood_values` to one decimal, or None when there is none."""
-    mean = compute_mean(mood_values)
-    return None if mean is None else _round_half_up(10 * mean) / 10
+    return _divide_half_up(10 * sum(mood_values), len(mood_values)) / 10 if mood_values else None
 
 
 def compute_mood_trend(mood_values: Collection[int], previous_mood_values: Collection[int]) -> MoodTrend | None:
-    mean, previous_mean = compute_mean(mood_values), compute_mean(previous_mood_values)
-    if mean is None or previous_mean is None:
+    """Compare the unrounded means. The trend is flat while they differ by less than 0.5."""
+    if not mood_values or not previous_mood_values:
         return None
-    if abs(mean - previous_mean) < MOOD_TREND_THRESHOLD:
+    # The difference of the means is `numerator / denominator`.
+    numerator = sum(mood_values) * len(previous_mood_values) - sum(previous_mood_values) * len(mood_values)
+    denominator = len(mood_values) * len(previous_mood_values)
+    if 2 * abs(numerator) < denominator:
         return MoodTrend.FLAT
-    return MoodTrend.UP if mean > previous_mean else MoodTrend.DOWN
+    return MoodTrend.UP if numerator > 0 else MoodTrend.DOWN
 
 
 def rank_emotions(emotions: Iterable[str]) -> list[tuple[str, int]]:
@@ -75,5 +69,5 @@ def compute_completion(response_count: int, unanswered_slots: Collection[Slot]) 
     )
 
 
-def _round_half_up(value: Fraction) -> int:
-    return math.floor(value + Fraction(1, 2))
+def _divide_half_up(dividend: int, divisor: int) -> int:
+    return (2 * dividend + divisor) // (2 * divisor)

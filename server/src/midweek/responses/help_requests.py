@@ -27,16 +27,16 @@ _DETAILS = (
 async def open_help_requests(
     context: Context, response: Response, version: TemplateVersion, previous_answers: Answers | None
 ) -> bool:
-    """Open a request for each concern in `response`, and return whether any was opened.
+    """Open the help requests that the answers of `response` call for, and return whether any was opened.
 
-    A concern that the replaced `previous_answers` also had, or whose request is still open, is not opened again.
+    One that the replaced `previous_answers` also called for, or that is still open, is not opened again.
     """
-    concerns = _find_concerns(version, response.answers)
-    if concerns and previous_answers is not None:
+    new_requests = _extract_kinds_and_texts(version, response.answers)
+    if new_requests and previous_answers is not None:
         result = await context.db_session.exec(
             select(HelpRequest.kind, HelpRequest.text).where(HelpRequest.response_id == response.id, IS_OPEN)
         )
-        concerns -= _find_concerns(version, previous_answers) | {(kind, text) for kind, text in result}
+        new_requests -= _extract_kinds_and_texts(version, previous_answers) | {(kind, text) for kind, text in result}
 
     context.db_session.add_all(
         HelpRequest(
@@ -47,9 +47,9 @@ async def open_help_requests(
             entry_date=response.entry_date,
             created_at=context.now,
         )
-        for kind, text in concerns
+        for kind, text in new_requests
     )
-    return bool(concerns)
+    return bool(new_requests)
 
 
 async def list_help_requests(
@@ -69,7 +69,7 @@ async def set_help_request_addressed(
     return detail
 
 
-def _find_concerns(version: TemplateVersion, answers: Answers) -> set[tuple[HelpRequestKind, str]]:
+def _extract_kinds_and_texts(version: TemplateVersion, answers: Answers) -> set[tuple[HelpRequestKind, str]]:
     texts = {
         HelpRequestKind.NEED_HELP: find_answer(version.prompts, answers, PromptType.NEED_HELP),
         HelpRequestKind.SELF_HARM_ITEM: find_self_harm_answer(version, answers),

@@ -6,7 +6,7 @@ from datetime import date
 from sqlmodel import select
 
 from midweek.assignments.models import Assignment
-from midweek.assignments.service import complete_if_once
+from midweek.assignments.service import record_answered_slot
 from midweek.assignments.slots import Recurrence, is_slot_answerable
 from midweek.audit.models import AuditAction
 from midweek.core.context import Context
@@ -56,7 +56,7 @@ async def submit_response(
             submitted_at=context.now,
             created_at=context.now,
         )
-        complete_if_once(assignment)
+        record_answered_slot(assignment)
         await _save_submission(context, link, response, version, previous_answers=None)
     elif response.answers != answers:
         revision = ResponseRevision(

@@ -1,100 +1,151 @@
-"""The write of a send. It is one prebuilt statement, because round trips bound the number of sends per second."""
+"""The write of a send, as one statement that commits by itself: round trips are what limits sends per second.
 
-from sqlalchemy import bindparam, func, select
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col
+Each step is a common table expression that selects from `_OPEN_LINK`, so none writes unless the sender may send.
+"""
 
-from midweek.accounts.models import Role
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import CTE, ColumnElement, Row, Select, Uuid, bindparam, exists, literal, null, or_, select
+from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy.exc import IntegrityError
+from sqlmodel import SQLModel, col
+
+from midweek.accounts.models import AuthSession, Practitioner, Role
 from midweek.audit.models import AuditAction, AuditEvent
 from midweek.audit.service import build_audit_event_values
 from midweek.core.context import Context
-from midweek.links.access import AuthorizedLink
+from midweek.links.access import ACTIVE_LINK_BY_CHANNEL_ID
+from midweek.links.models import ClientLink
 from midweek.messages.models import Channel, Message
 from midweek.messages.schemas import MessageSend
+from midweek.notifications.creation import build_notification_upsert
+from midweek.notifications.models import NotificationKind
 
-_AUDIT_COLUMN_NAMES = AuditEvent.model_fields.keys() - {"sequence"}
+AnyColumns = tuple[Any, ...]
 
-_NEW_CHANNEL = insert(Channel).values(
-    id=bindparam("channel_id"),
-    last_sequence=1,
-    practitioner_read_sequence=0,
-    practitioner_unread_count=bindparam("practitioner_unread_increment"),
-    client_read_sequence=0,
-    client_unread_count=bindparam("client_unread_increment"),
-    last_client_message_at=bindparam("client_message_at"),
-)
-_ADVANCED_CHANNEL = (
-    _NEW_CHANNEL.on_conflict_do_update(
-        index_elements=[col(Channel.id)],
-        set_={
-            "last_sequence": Channel.last_sequence + 1,
-            "practitioner_unread_count": (
-                Channel.practitioner_unread_count + _NEW_CHANNEL.excluded.practitioner_unread_count
-            ),
-            "client_unread_count": Channel.client_unread_count + _NEW_CHANNEL.excluded.client_unread_count,
-            "last_client_message_at": func.greatest(
-                Channel.last_client_message_at, _NEW_CHANNEL.excluded.last_client_message_at
-            ),
-        },
+UNIQUE_VIOLATION_SQLSTATE = "23505"
+
+
+@dataclass(frozen=True)
+class Sender:
+    account_id: UUID
+    role: Role
+    auth_session_id: UUID | None = None
+    """Must still exist when the message is inserted. None if the caller has just authenticated the account."""
+
+
+_AUTH_SESSION_ID = bindparam("auth_session_id", type_=Uuid)
+_OPEN_LINK = (
+    ACTIVE_LINK_BY_CHANNEL_ID.with_only_columns(
+        col(ClientLink.id), col(ClientLink.practitioner_id), col(ClientLink.chat_channel_id)
     )
-    .returning(col(Channel.last_sequence))
-    .cte("advanced_channel")
-)
-_INSERTED_MESSAGE = (
-    insert(Message)
-    .values(
-        channel_id=bindparam("channel_id"),
-        sequence=select(_ADVANCED_CHANNEL.c.last_sequence).scalar_subquery(),
-        id=bindparam("message_id"),
-        sender_id=bindparam("sender_id"),
-        sender_role=bindparam("sender_role"),
-        text=bindparam("text"),
-        attachment_key=bindparam("attachment_key"),
-        response_id=bindparam("response_id"),
-        created_at=bindparam("now"),
+    .where(
+        col(Practitioner.messaging_enabled),
+        col(ClientLink.messaging_enabled),
+        or_(_AUTH_SESSION_ID.is_(None), exists().where(col(AuthSession.id) == _AUTH_SESSION_ID)),
     )
-    .on_conflict_do_nothing(constraint="uq_message_sender_id")
-    .returning(col(Message.sequence))
-    .cte("inserted_message")
+    .cte("open_link")
 )
-_INSERTED_AUDIT_EVENT = (
-    insert(AuditEvent)
-    .values({name: bindparam(f"audit_{name}") for name in _AUDIT_COLUMN_NAMES})
-    .cte("inserted_audit_event")
-)
-_INSERT_MESSAGE = select(_INSERTED_MESSAGE.c.sequence).add_cte(_INSERTED_AUDIT_EVENT)
 
 
-async def insert_message(context: Context, link: AuthorizedLink, request: MessageSend) -> int | None:
-    """Advance the channel's counters, insert the message and its audit event, and return the message's sequence.
+def _insert_from_open_link(model: type[SQLModel], **values: ColumnElement[Any]) -> Insert:
+    return insert(model).from_select(list(values), select(*values.values()).select_from(_OPEN_LINK))
 
-    None means that the sender has used `request.id` before. The caller must then roll back, to release the sequence.
+
+def _bind_column(model: type[SQLModel], column_name: str, parameter_name: str | None = None) -> ColumnElement[Any]:
+    return bindparam(parameter_name or column_name, type_=getattr(model, column_name).type)
+
+
+def _build_channel_step(is_from_client: bool) -> CTE:
+    """Take the next sequence, under the channel's row lock, and count the message as unread for its recipient."""
+    new_row = _insert_from_open_link(
+        Channel,
+        id=_OPEN_LINK.c.chat_channel_id,
+        last_sequence=literal(1),
+        practitioner_read_sequence=literal(0),
+        practitioner_unread_count=literal(1 if is_from_client else 0),
+        client_read_sequence=literal(0),
+        client_unread_count=literal(0 if is_from_client else 1),
+        last_client_message_at=_bind_column(Message, "created_at", "now") if is_from_client else null(),
+    )
+    changes: dict[str, object] = {"last_sequence": Channel.last_sequence + 1}
+    if is_from_client:
+        changes["practitioner_unread_count"] = Channel.practitioner_unread_count + 1
+        changes["last_client_message_at"] = new_row.excluded.last_client_message_at
+    else:
+        changes["client_unread_count"] = Channel.client_unread_count + 1
+    upsert = new_row.on_conflict_do_update(index_elements=[col(Channel.id)], set_=changes)
+    return upsert.returning(col(Channel.last_sequence)).cte("advanced_channel")
+
+
+def _build_message_step(advanced_channel: CTE) -> CTE:
+    new_row = _insert_from_open_link(
+        Message,
+        channel_id=_OPEN_LINK.c.chat_channel_id,
+        sequence=select(advanced_channel.c.last_sequence).scalar_subquery(),
+        id=_bind_column(Message, "id", "message_id"),
+        sender_id=_bind_column(Message, "sender_id", "actor_id"),
+        created_at=_bind_column(Message, "created_at", "now"),
+        **{name: _bind_column(Message, name) for name in ("sender_role", "text", "attachment_key", "response_id")},
+    )
+    return new_row.returning(col(Message.id), col(Message.sequence)).cte("inserted_message")
+
+
+def _build_audit_step() -> CTE:
+    names = [name for name in AuditEvent.model_fields if name not in ("sequence", "link_id")]
+    values = {name: _bind_column(AuditEvent, name, f"audit_{name}") for name in names}
+    return _insert_from_open_link(AuditEvent, link_id=_OPEN_LINK.c.id, **values).cte("inserted_audit_event")
+
+
+def _build_statement(sender_role: Role) -> Select[*AnyColumns]:
+    is_from_client = sender_role is Role.CLIENT
+    message = _build_message_step(_build_channel_step(is_from_client))
+    result: Select[*AnyColumns] = select(_OPEN_LINK.c.practitioner_id, _OPEN_LINK.c.id.label("link_id"))
+    if is_from_client:
+        # Referring to the message makes PostgreSQL lock the channel before the notification, as a read receipt does.
+        result = build_notification_upsert(
+            result.add_columns(
+                literal(NotificationKind.MESSAGE.value).label("kind"),
+                _OPEN_LINK.c.id.label("source_id"),
+                select(message.c.id).scalar_subquery().label("ref_id"),
+            )
+        )
+    sequence = select(message.c.sequence).scalar_subquery().label("sequence")
+    return result.add_columns(sequence).add_cte(_build_audit_step())
+
+
+_STATEMENTS = {role: _build_statement(role) for role in Role}
+
+
+async def insert_message(context: Context, sender: Sender, request: MessageSend) -> Row[*AnyColumns] | None:
+    """Commit the message with its counters, audit event and notification, on a connection of its own.
+
+    `context` must not hold a transaction. The row has `sequence`, `link_id`, `practitioner_id` and, for a client's
+    message, the columns of its notification. None means that nothing was written, because the sender may not send or
+    has used `request.id` before.
     """
-    is_from_client = link.actor_role is Role.CLIENT
     audit_values = build_audit_event_values(
-        context,
-        actor_id=link.actor_id,
-        action=AuditAction.CREATE,
-        resource_type="message",
-        resource_id=request.id,
-        link_id=link.id,
+        context, actor_id=sender.account_id, action=AuditAction.CREATE, resource_type="message", resource_id=request.id
     )
-    connection = await context.db_session.connection()
-    sequence: int | None = await connection.scalar(
-        _INSERT_MESSAGE,
-        {
-            "channel_id": link.record.chat_channel_id,
-            "practitioner_unread_increment": 1 if is_from_client else 0,
-            "client_unread_increment": 0 if is_from_client else 1,
-            "client_message_at": context.now if is_from_client else None,
-            "message_id": request.id,
-            "sender_id": link.actor_id,
-            "sender_role": link.actor_role,
-            "text": request.text,
-            "attachment_key": request.attachment_key,
-            "response_id": request.response_id,
-            "now": context.now,
-            **{f"audit_{name}": value for name, value in audit_values.items()},
-        },
-    )
-    return sequence
+    parameters = {
+        "actor_id": sender.account_id,
+        "auth_session_id": sender.auth_session_id,
+        "resource_id": request.channel_id,
+        "message_id": request.id,
+        "sender_role": sender.role,
+        "text": request.text,
+        "attachment_key": request.attachment_key,
+        "response_id": request.response_id,
+        "now": context.now,
+        **{f"audit_{name}": value for name, value in audit_values.items()},
+    }
+    async with context.runtime.engine.connect() as connection:
+        await connection.execution_options(isolation_level="AUTOCOMMIT")
+        try:
+            return (await connection.execute(_STATEMENTS[sender.role], parameters)).first()
+        except IntegrityError as error:
+            if getattr(error.orig, "sqlstate", None) != UNIQUE_VIOLATION_SQLSTATE:
+                raise
+            return None

@@ -1,53 +1,86 @@
-from sqlalchemy import func
+from functools import partial
+from typing import Any
+
+from sqlalchemy import Row, func
 from sqlmodel import col, select
 
 from midweek.accounts.models import Role
 from midweek.audit.models import AuditAction
 from midweek.core.context import Context
-from midweek.core.errors import ApiError, ConflictError, ValidationFailedError
+from midweek.core.errors import ConflictError, ValidationFailedError
 from midweek.files.models import SharedFile
 from midweek.links.access import AuthorizedLink, record_link_access
-from midweek.messages.history import find_sent_message, load_messages
-from midweek.messages.insertion import insert_message
+from midweek.messages.history import find_sent_message
+from midweek.messages.insertion import Sender, insert_message
 from midweek.messages.models import Channel, Message
 from midweek.messages.schemas import MessageDetail, MessageSend, ReadReceiptEvent
 from midweek.notifications.channel_events import emit_channel_event
+from midweek.notifications.creation import announce_notification
 from midweek.notifications.models import NotificationKind
-from midweek.notifications.service import create_notification, mark_notifications_read
+from midweek.notifications.service import mark_notifications_read
 from midweek.responses.models import Response
 
 
+async def try_send_text_message(context: Context, sender: Sender, request: MessageSend) -> MessageDetail | None:
+    """Send the usual message, new and only text, in one database round trip.
+
+    None means that nothing was stored. `send_message` handles every other case and explains refusals.
+    """
+    if request.attachment_key is not None or request.response_id is not None or not request.text.strip():
+        return None
+    row = await insert_message(context, sender, request)
+    if row is None:
+        return None
+    message = MessageDetail(
+        id=request.id,
+        channel_id=request.channel_id,
+        link_id=row.link_id,
+        sequence=row.sequence,
+        sender_id=sender.account_id,
+        sender_role=sender.role,
+        text=request.text,
+        attachment_key=None,
+        attachment=None,
+        is_attachment_removed=False,
+        response_id=None,
+        quote=None,
+        read_by=[],
+        created_at=context.now,
+    )
+    _announce_message(context, message, row)
+    return message
+
+
 async def send_message(context: Context, link: AuthorizedLink, request: MessageSend) -> MessageDetail:
-    """Store and announce the message. A repeated `request.id` returns the stored message and has no other effect."""
-    try:
-        return await _send_new_message(context, link, request)
-    except ApiError:
-        # A retry after a lost acknowledgement succeeds even if the same message would be refused by now.
-        stored_message = await find_sent_message(context, link, request.id)
-        if stored_message is None:
-            raise
-        await context.db_session.rollback()
+    """Commit and announce the message. A repeated `request.id` returns the stored message and has no other effect."""
+    # First, so that a retry after a lost acknowledgement succeeds even if a new message would be refused by now.
+    if stored_message := await find_sent_message(context, link, request.id):
         return stored_message
-
-
-async def _send_new_message(context: Context, link: AuthorizedLink, request: MessageSend) -> MessageDetail:
     check_messaging_enabled(link)
     await _check_content(context, link, request)
-    sequence = await insert_message(context, link, request)
-    if sequence is None:
-        raise ConflictError(f"message id {request.id} is already in use by its sender")
+    await context.commit()
 
-    message = await _build_new_message(context, link, request, sequence)
-    emit_channel_event(context, link, "message:new", message)
-    if link.actor_role is Role.CLIENT:
-        await create_notification(
-            context,
-            practitioner_id=link.record.practitioner_id,
-            kind=NotificationKind.MESSAGE,
-            ref_id=message.id,
-            link_id=link.id,
-        )
+    row = await insert_message(context, Sender(link.actor_id, link.actor_role), request)
+    message = await find_sent_message(context, link, request.id)
+    if message is None:
+        raise ConflictError(f"message id {request.id} is used in another channel, or link {link.id} has just closed")
+    if row is not None:
+        _announce_message(context, message, row)
     return message
+
+
+def _announce_message(context: Context, message: MessageDetail, row: Row[*tuple[Any, ...]]) -> None:
+    context.run_after_commit(
+        partial(
+            context.event_publisher.emit_to_channel,
+            message.channel_id,
+            "message:new",
+            message.model_dump(mode="json"),
+            practitioner_id=row.practitioner_id,
+        )
+    )
+    if message.sender_role is Role.CLIENT:
+        announce_notification(context, row, kind=NotificationKind.MESSAGE, ref_id=message.id)
 
 
 def check_messaging_enabled(link: AuthorizedLink) -> None:
@@ -68,31 +101,6 @@ async def _check_content(context: Context, link: AuthorizedLink, request: Messag
     ):
         reason = f"link {link.id} has no response {request.response_id}"
         raise ValidationFailedError({"responseId": reason}, code="quoted_response_not_found")
-
-
-async def _build_new_message(
-    context: Context, link: AuthorizedLink, request: MessageSend, sequence: int
-) -> MessageDetail:
-    """Query only for the details of an attachment or a quote, which most messages do not have."""
-    if request.attachment_key or request.response_id:
-        [message] = await load_messages(context, link, sequence, sequence)
-        return message
-    return MessageDetail(
-        id=request.id,
-        channel_id=link.record.chat_channel_id,
-        link_id=link.id,
-        sequence=sequence,
-        sender_id=link.actor_id,
-        sender_role=link.actor_role,
-        text=request.text,
-        attachment_key=None,
-        attachment=None,
-        is_attachment_removed=False,
-        response_id=None,
-        quote=None,
-        read_by=[],
-        created_at=context.now,
-    )
 
 
 async def mark_messages_read(context: Context, link: AuthorizedLink, sequence: int) -> None:

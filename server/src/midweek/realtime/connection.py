@@ -1,9 +1,11 @@
 import asyncio
-from datetime import datetime
+from datetime import UTC, datetime
 
 import socketio
 
+from midweek.core.errors import UnauthorizedError
 from midweek.core.schemas import ApiModel
+from midweek.messages.insertion import Sender
 from midweek.realtime.publisher import PUBLISH_TIMEOUT_SECONDS
 from midweek.realtime.rate_limit import EventRateLimiter
 
@@ -13,13 +15,23 @@ EXPIRY_WARNING_SECONDS = 60
 class Connection:
     """One authenticated socket. It is disconnected when its access token expires, unless the token is renewed."""
 
-    def __init__(self, socket_server: socketio.AsyncServer, socket_id: str, ip_address: str | None) -> None:
+    def __init__(
+        self, socket_server: socketio.AsyncServer, socket_id: str, sender: Sender, ip_address: str | None
+    ) -> None:
         self._socket_server = socket_server
         self._socket_id = socket_id
+        self.sender = sender
         self.ip_address = ip_address
         self.access_token = ""
-        self.rate_limiter = EventRateLimiter()
+        self._token_expires_at = datetime.min.replace(tzinfo=UTC)
+        self._rate_limiter = EventRateLimiter()
         self._expiry_task: asyncio.Task[None] | None = None
+
+    def admit_event(self, now: datetime) -> None:
+        """Refuse an event that exceeds the rate limit or arrives after the access token has expired."""
+        self._rate_limiter.count_event(now)
+        if self._token_expires_at <= now:
+            raise UnauthorizedError(f"access token expired at {self._token_expires_at.isoformat()}")
 
     async def enter_room(self, room: str) -> None:
         await self._socket_server.enter_room(self._socket_id, room)
@@ -31,6 +43,7 @@ class Connection:
 
     def set_access_token(self, access_token: str, *, expires_at: datetime, now: datetime) -> None:
         self.access_token = access_token
+        self._token_expires_at = expires_at
         self.disconnect_after((expires_at - now).total_seconds())
 
     def disconnect_after(self, delay_seconds: float) -> None:

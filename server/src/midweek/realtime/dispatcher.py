@@ -10,6 +10,7 @@ from midweek.accounts.authentication import authenticate_access_token
 from midweek.core.context import Runtime, open_context
 from midweek.core.errors import ApiError, RateLimitedError, UnauthorizedError
 from midweek.core.logging import describe_exception
+from midweek.messages.insertion import Sender
 from midweek.realtime.connection import Connection
 from midweek.realtime.events import EVENT_HANDLERS, Acknowledgement, EventHandler, SocketEvent
 from midweek.realtime.rooms import get_account_room, get_auth_session_room
@@ -42,7 +43,8 @@ class SocketDispatcher:
             error_payload = _build_error_payload("connect", error)
             raise socketio.exceptions.ConnectionRefusedError(error_payload["code"], error_payload) from None
 
-        connection = self._connections[socket_id] = Connection(self._socket_server, socket_id, ip_address)
+        sender = Sender(account.id, account.role, account.auth_session_id)
+        connection = self._connections[socket_id] = Connection(self._socket_server, socket_id, sender, ip_address)
         connection.set_access_token(access_token, expires_at=account.token_expires_at, now=context.now)
         await connection.enter_room(get_account_room(account.id))
         await connection.enter_room(get_auth_session_room(account.auth_session_id))
@@ -56,10 +58,9 @@ class SocketDispatcher:
     ) -> Acknowledgement:
         connection = self._connections[socket_id]
         try:
-            connection.rate_limiter.count_event(self._runtime.services.clock.get_current_time())
             async with open_context(self._runtime, connection.ip_address) as context:
-                account = await authenticate_access_token(context, connection.access_token)
-                return await handler(SocketEvent(context, connection, account, payload))
+                connection.admit_event(context.now)
+                return await handler(SocketEvent(context, connection, payload))
         except Exception as error:
             if isinstance(error, UnauthorizedError):
                 connection.disconnect_after(0)

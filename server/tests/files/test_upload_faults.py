@@ -1,0 +1,105 @@
+import asyncio
+import errno
+import os
+
+import pytest
+
+from tests.support.care import list_items, read_error
+from tests.support.database import execute_sql
+from tests.support.messaging import PDF_CONTENT, list_stored_files, post_file, wait_until
+
+FORM_HEADERS = {"Content-Type": "multipart/form-data; boundary=boundary"}
+FORM_START = b'--boundary\r\nContent-Disposition: form-data; name="file"; filename="plan.pdf"\r\n\r\n'
+FORM_END = b"\r\n--boundary--\r\n"
+FIRST_HALF = PDF_CONTENT.ljust(1024 * 1024)
+
+
+@pytest.fixture
+def list_remains(link, settings):
+    async def list_rows_and_files():
+        return await list_items(link.practitioner, f"/links/{link.id}/files") + list_stored_files(settings)
+
+    return list_rows_and_files
+
+
+async def post_form(link, body):
+    return await link.client.post(f"/links/{link.id}/files", content=body, headers=FORM_HEADERS)
+
+
+async def test_failed_write_leaves_no_row_and_no_file(link, list_remains, monkeypatch):
+    def raise_disk_full(_descriptor):
+        raise OSError(errno.ENOSPC, "No space left on device")
+
+    monkeypatch.setattr(os, "fsync", raise_disk_full)
+
+    response = await post_file(link.practitioner, link)
+
+    assert read_error(response) == (500, "internal_error")
+    assert await list_remains() == []
+
+
+async def test_failed_insert_leaves_no_file(link, list_remains, database_url):
+    await execute_sql(database_url, "ALTER TABLE shared_file ADD CHECK (size_bytes < 0)")
+
+    response = await post_file(link.practitioner, link)
+
+    assert read_error(response) == (500, "internal_error")
+    assert await list_remains() == []
+
+
+async def test_connection_cut_halfway_leaves_no_row_and_no_file(live_link, list_remains, settings):
+    async def send_first_half():
+        yield FORM_START + FIRST_HALF
+        await asyncio.Event().wait()
+
+    upload = asyncio.create_task(post_form(live_link, send_first_half()))
+    await wait_until(lambda: list_stored_files(settings))
+
+    upload.cancel()
+
+    await wait_until(lambda: not list_stored_files(settings))
+    assert await list_remains() == []
+
+
+async def test_body_without_its_closing_boundary_leaves_no_row_and_no_file(link, list_remains):
+    response = await post_form(link, FORM_START + FIRST_HALF)
+
+    assert read_error(response) == (422, "validation_failed")
+    assert await list_remains() == []
+
+
+async def test_link_archived_during_the_upload_leaves_no_file(link, settings):
+    async def archive_halfway():
+        yield FORM_START + FIRST_HALF
+        await link.update(status="archived")
+        yield FORM_END
+
+    response = await post_form(link, archive_halfway())
+
+    assert read_error(response) == (404, "not_found")
+    assert list_stored_files(settings) == []
+
+
+async def test_endless_body_without_a_length_is_refused(link, list_remains):
+    async def send_endlessly():
+        yield FORM_START
+        while True:
+            yield FIRST_HALF
+
+    response = await post_form(link, send_endlessly())
+
+    assert read_error(response) == (413, "file_too_large")
+    assert await list_remains() == []
+
+
+async def test_no_database_connection_is_held_while_bytes_arrive(link, runtime):
+    connection_counts = []
+
+    async def count_connections_per_chunk():
+        for chunk in (FORM_START, FIRST_HALF, FORM_END):
+            connection_counts.append(runtime.engine.pool.checkedout())
+            yield chunk
+
+    response = await post_form(link, count_connections_per_chunk())
+
+    assert (response.status_code, connection_counts) == (201, [0, 0, 0])

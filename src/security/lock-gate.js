@@ -7,6 +7,7 @@ import { LockScreen } from '@/screens/auth/lock-screen';
 import { SplashScreen } from '@/screens/auth/splash-screen';
 import { ActivityContext } from '@/security/activity-context';
 import { useAutoLock } from '@/security/use-auto-lock';
+import { useOfflineLimit } from '@/security/use-offline-limit';
 import { selectIsLocked } from '@/store/lock-slice';
 
 /** Covers `children` while the app is locked. They stay mounted, so screens, sheets and typed text are there afterward. */
@@ -14,12 +15,14 @@ export function LockGate({ children }) {
   const isLocked = useSelector(selectIsLocked);
   const isInBackground = useAppState() === 'background';
   const reportActivity = useAutoLock();
+  useOfflineLimit();
 
   function observeTouch() {
     reportActivity();
     return false;
   }
 
+  // Screen readers and hardware keyboards produce clicks and key events instead of touches.
   return (
     <View style={styles.fill}>
       <View
@@ -27,6 +30,7 @@ export function LockGate({ children }) {
         collapsable={false}
         inert={isLocked}
         style={styles.fill}
+        onClickCapture={reportActivity}
         onKeyDownCapture={reportActivity}
         onStartShouldSetResponderCapture={observeTouch}
       >

@@ -11,7 +11,10 @@ const SALT_BYTES = 16;
 
 /** @typedef {{ salt: string, hash: string, iterationCount: number }} PasswordVerifier */
 
-const hashPassword = (password, salt, iterationCount) => pbkdf2Async(sha256, password, salt, { c: iterationCount });
+// Normalized as on the server, since keyboards encode an accented letter in different ways.
+function hashPassword(password, salt, iterationCount) {
+  return pbkdf2Async(sha256, password.normalize('NFC'), salt, { c: iterationCount });
+}
 
 /** @returns {Promise<PasswordVerifier>} */
 export async function createPasswordVerifier(password) {

@@ -21,13 +21,9 @@ export function useUnlock() {
   const dispatch = useDispatch();
 
   const unlock = useCallback(async () => {
-    if (authSession.hasBeenOfflineTooLong()) {
-      authSession.end(SIGN_OUT_REASONS.OFFLINE_TOO_LONG);
-      return;
-    }
     await resetWrongPasswordCount(secureStorage);
     dispatch(appUnlocked());
-  }, [authSession, dispatch, secureStorage]);
+  }, [dispatch, secureStorage]);
 
   const unlockWithBiometrics = useCallback(async () => {
     if (await biometrics.authenticate({ promptMessage: t('lock.prompt'), cancelLabel: t('common.cancel') })) {

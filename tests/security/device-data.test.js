@@ -181,6 +181,15 @@ describe('when storage cannot be read at launch', () => {
     expect(await loadTokens(services.secureStorage)).toMatchObject({ refreshToken: 'refresh-1' });
   });
 
+  test('signing out leads to Sign in and keeps the outbox', async () => {
+    const { services } = await launchWithUnavailableKeychain();
+
+    await pressButton(/Sign out and restart/);
+
+    expect(await findSignInScreen()).toBeVisible();
+    expect((await readStoredState(services)).outbox.items).toHaveLength(1);
+  });
+
   test('Restart opens the app', async () => {
     await launchWithUnavailableKeychain();
 

@@ -12,6 +12,13 @@ test('one password gives a different hash each time', async () => {
   expect(first.hash).not.toBe(second.hash);
 });
 
+test('a composed and a decomposed accent are the same password', async () => {
+  const secureStorage = createFakeStorage();
+  await savePasswordVerifier(secureStorage, await createPasswordVerifier('caf\u00e9'));
+
+  expect(await matchesPasswordVerifier(secureStorage, 'cafe\u0301')).toBe(true);
+});
+
 test('after a password change only the new password matches', async () => {
   const secureStorage = createFakeStorage();
   await savePasswordVerifier(secureStorage, await createPasswordVerifier('old password'));

@@ -4,15 +4,18 @@ import { IconTile } from '@/components/icon-tile';
 import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
 import { Text } from '@/components/text';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { SPACING } from '@/theme/tokens';
 
 /** One step of signing in or setting up an account: an optional icon, a title and a message above `children`. */
 export function AuthStep({ header, icon, title, message, footer, children }) {
+  const isShortWindow = useIsShortWindow();
+
   return (
     <Screen background="surface" footer={footer} hasOfflineBanner={false} header={header}>
       <ScrollBody contentStyle={styles.content}>
         <View style={styles.introduction}>
-          {icon ? (
+          {icon && !isShortWindow ? (
             <View style={styles.icon}>
               <IconTile isRound icon={icon} size={96} />
             </View>

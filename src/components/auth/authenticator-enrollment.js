@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getTotpSecret } from '@/auth/codes';
 import { CodeForm } from '@/components/auth/code-form';
 import { EnrollmentStep } from '@/components/auth/enrollment-step';
+import { SecretText } from '@/components/auth/secret-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
@@ -44,9 +45,7 @@ export function AuthenticatorEnrollment({ totpUri, onSubmit, onRestart }) {
         <Card isPadded={false} style={styles.keyCard}>
           <View style={styles.key}>
             <Text variant="secondary">{t('auth.enroll.key')}</Text>
-            <Text selectable variant="label">
-              {groupCharacters(secret)}
-            </Text>
+            <SecretText variant="label">{groupCharacters(secret)}</SecretText>
           </View>
           <IconButton color="primary" icon="content-copy" label={t('auth.enroll.copyKey')} onPress={copySecret} />
         </Card>

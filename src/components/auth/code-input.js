@@ -50,7 +50,7 @@ export function CodeInput({ ref, label, autoFocus = true, onFilled }) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  cells: { alignSelf: 'center', gap: SPACING.sm, maxWidth: 328 },
+  cells: { alignSelf: 'center', gap: SPACING.sm, maxWidth: 342 },
   cell: {
     backgroundColor: colors.field,
     borderColor: colors.controlBorder,

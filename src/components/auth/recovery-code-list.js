@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
+import { SecretText } from '@/components/auth/secret-text';
 import { Button } from '@/components/button';
 import { ButtonRow } from '@/components/button-row';
-import { Text } from '@/components/text';
 import { useServices } from '@/services/services-context';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { RADIUS, SPACING } from '@/theme/tokens';
@@ -27,9 +27,7 @@ export function RecoveryCodeList({ recoveryCodes }) {
       <View role="list" style={styles.list}>
         {recoveryCodes.map((code) => (
           <View key={code} role="listitem" style={styles.item}>
-            <Text isCentered selectable style={styles.code}>
-              {code}
-            </Text>
+            <SecretText isCentered>{code}</SecretText>
           </View>
         ))}
       </View>
@@ -59,5 +57,4 @@ const useStyles = createStyleHook((colors) => ({
   },
   // Two columns, or one when large text makes a code wider than half the list.
   item: { flexGrow: 1, minWidth: '50%', paddingVertical: 6 },
-  code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
 }));

@@ -5,10 +5,19 @@ import { EmptyState } from '@/components/empty-state';
 import { Header } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
+import { wipeAuthSession } from '@/security/wipe';
+import { useServices } from '@/services/services-context';
 
 /** The error boundary's fallback. It shows nothing of the error, whose message can quote health data. */
 export function CrashScreen({ resetErrorBoundary }) {
   const { t } = useTranslation();
+  const services = useServices();
+
+  // The way out when the stored tokens or the cache cause the error at every launch.
+  async function signOut() {
+    await wipeAuthSession(services);
+    resetErrorBoundary();
+  }
 
   return (
     <Screen background="surface" hasOfflineBanner={false} header={<Header title={t('auth.appName')} />}>
@@ -21,6 +30,7 @@ export function CrashScreen({ resetErrorBoundary }) {
         >
           <Button icon="refresh" label={t('auth.crash.restart')} onPress={() => resetErrorBoundary()} />
         </EmptyState>
+        <Button isCompact label={t('auth.crash.signOut')} variant="text" onPress={signOut} />
       </ScrollBody>
     </Screen>
   );

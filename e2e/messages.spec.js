@@ -96,6 +96,28 @@ test('queued messages survive a relaunch, and missed ones appear after the recon
   expect(await getStoredTexts(client)).toEqual(['Sent meanwhile', 'First', 'Second']);
 });
 
+test('a message whose acknowledgement is lost is sent again and stored once', async ({ client, page, phone }) => {
+  let sendCount = 0;
+  await page.routeWebSocket(/socket\.io/, (appSide) => {
+    const serverSide = appSide.connectToServer();
+    appSide.onMessage((frame) => {
+      if (frame.includes('message:send') && ++sendCount === 1) {
+        // The server replies only after the commit.
+        serverSide.onMessage(() => appSide.close());
+      }
+      serverSide.send(frame);
+    });
+  });
+  await phone.relaunch();
+  await openEmptyThread(page);
+
+  await sendMessage(page, 'Hello');
+
+  await expect.poll(() => sendCount).toBe(2);
+  await expect(getOwnMessage(page, 'Hello', 'Sent')).toHaveCount(1);
+  expect(await getStoredTexts(client)).toEqual(['Hello']);
+});
+
 test('a queued message whose link is archived meanwhile fails with the reason', async ({
   client,
   page,

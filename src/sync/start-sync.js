@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { createCacheUpdates } from '@/sync/cache-updates';
 import { createOutboxProcessor } from '@/sync/outbox-processor';
@@ -28,8 +28,8 @@ export function startSync({ accountId, apiClient, connection, queryClient, store
     },
   });
 
-  function handleConnectivity(isOnline) {
-    if (isOnline) {
+  function updateConnection() {
+    if (onlineManager.isOnline()) {
       connection.open();
       processor.resume();
     } else {
@@ -45,10 +45,12 @@ export function startSync({ accountId, apiClient, connection, queryClient, store
     connection.subscribe('notification:new', cacheUpdates.handleNewNotification),
     connection.subscribe('file:changed', cacheUpdates.handleFileChange),
     connection.subscribe('link:changed', cacheUpdates.handleLinkChange),
-    onlineManager.subscribe(handleConnectivity),
+    onlineManager.subscribe(updateConnection),
+    // The system closes a background app's socket, and a returning user should not wait for the backoff.
+    focusManager.subscribe((isFocused) => isFocused && updateConnection()),
   ];
   processor.start();
-  handleConnectivity(onlineManager.isOnline());
+  updateConnection();
 
   return function stopSync() {
     unsubscribers.forEach((unsubscribe) => unsubscribe());

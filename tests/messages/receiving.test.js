@@ -26,6 +26,17 @@ describe('catching up', () => {
     expect(getListedSequences()).toEqual([4, 3, 2, 1]);
   });
 
+  test('returning to the foreground reconnects at once', async () => {
+    const environment = createMessagingEnvironment();
+    await openMessages(environment);
+    await environment.setAppState('background');
+    await act(async () => environment.socketServer.dropConnections());
+
+    await environment.setAppState('active');
+
+    expect(environment.socketServer.isConnected()).toBe(true);
+  });
+
   test('several pages of missed messages leave no gap', async () => {
     const environment = createMessagingEnvironment({ messages: buildHistory(1) });
     await openMessages(environment);

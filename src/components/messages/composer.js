@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useMessageDraft } from '@/chat/use-message-draft';
 import { useReportTyping } from '@/chat/use-typing';
@@ -39,12 +39,20 @@ export function Composer({ link }) {
 
   return (
     <BottomBar style={styles.bar}>
-      {quote ? (
-        <DraftStrip removeLabel={t('messages.composer.removeQuote')} onRemove={() => updateDraft({ quote: null })}>
-          <QuotedEntry linkId={link.id} quote={quote} />
-        </DraftStrip>
+      {quote || attachment ? (
+        <ScrollView
+          contentContainerStyle={styles.stripsContent}
+          keyboardShouldPersistTaps="handled"
+          style={styles.strips}
+        >
+          {quote ? (
+            <DraftStrip removeLabel={t('messages.composer.removeQuote')} onRemove={() => updateDraft({ quote: null })}>
+              <QuotedEntry linkId={link.id} quote={quote} />
+            </DraftStrip>
+          ) : null}
+          {attachment ? <DraftAttachment file={attachment} onRemove={() => updateDraft({ attachment: null })} /> : null}
+        </ScrollView>
       ) : null}
-      {attachment ? <DraftAttachment file={attachment} onRemove={() => updateDraft({ attachment: null })} /> : null}
       <UploadStatus fileUpload={fileUpload} />
       <LengthNotice isTooLong={isTooLong} length={length} />
       <View style={styles.row}>
@@ -78,7 +86,10 @@ export function Composer({ link }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+  bar: { flexShrink: 1, paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+  // Above the keyboard of a small phone the strips scroll, so that the input stays visible.
+  strips: { flexGrow: 0 },
+  stripsContent: { gap: SPACING.sm },
   row: { alignItems: 'flex-end', flexDirection: 'row', gap: 2, marginHorizontal: -SPACING.sm },
   inputFrame: { borderRadius: MIN_TOUCH_SIZE / 2, flex: 1, minHeight: MIN_TOUCH_SIZE },
   input: { maxHeight: 132, paddingBottom: 10, paddingHorizontal: SPACING.lg, paddingTop: 10 },

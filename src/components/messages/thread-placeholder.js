@@ -9,6 +9,7 @@ export function ThreadPlaceholder({ children }) {
       contentContainerStyle={styles.content}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      style={styles.frame}
     >
       {children}
     </ScrollView>
@@ -16,5 +17,6 @@ export function ThreadPlaceholder({ children }) {
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'flex-end', padding: SPACING.lg },
 });

@@ -38,6 +38,11 @@ body,
   outline: none;
 }
 
+/* On a phone, a multiline input grows with its text. */
+.app textarea {
+  field-sizing: content;
+}
+
 :root:has(.system-bars) {
   --top-inset: 47px;
   --bottom-inset: 24px;

@@ -28,7 +28,7 @@ async function assertPortIsFree(port, variableName) {
 /** The server creates, migrates and seeds its database before it listens, and reports its own failures. */
 function startServer() {
   if (!existsSync(PYTHON_PATH)) {
-    exitWithError("The server's packages are missing. Run: poetry -C server install");
+    exitWithError("The server's packages are missing. Run: (cd server && poetry install)");
   }
   const args = ['-m', 'dev', '--port', String(serverPort), ...process.argv.slice(2)];
   const server = spawn(PYTHON_PATH, args, { cwd: 'server', stdio: 'inherit' });

@@ -8,7 +8,6 @@ from contextlib import suppress
 
 import asyncpg
 import uvicorn
-from midweek.templates.loader import load_builtin_templates
 from sqlalchemy import make_url
 from sqlmodel import select
 
@@ -22,6 +21,7 @@ from midweek.core.logging import configure_logging
 from midweek.core.migrations import upgrade_schema
 from midweek.core.settings import Settings
 from midweek.serving import build_server_config
+from midweek.templates.loader import load_builtin_templates
 
 
 def main() -> None:

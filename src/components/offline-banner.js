@@ -18,7 +18,10 @@ function VisibleOfflineBanner() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTimestamp } = useDateFormatter();
-  const queries = useQueryClient().getQueryCache().getAll();
+  // Queries that are not persisted include those that read the device and so succeed offline.
+  const queries = useQueryClient()
+    .getQueryCache()
+    .findAll({ predicate: ({ meta }) => meta?.persist !== false });
   const lastUpdatedAt = Math.max(0, ...queries.map((query) => query.state.dataUpdatedAt));
 
   useAnnouncement(t('common.offline'));

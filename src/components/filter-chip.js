@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/text';
 import { createStyleHook } from '@/theme/create-style-hook';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/tokens';
 
 export function FilterChip({ label, isSelected, role = 'radio', style, onPress }) {
   const styles = useStyles();
@@ -31,7 +31,7 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.controlBorder,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: 14,
     paddingVertical: 6,
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OverlayContext } from '@/components/overlay-context';
 import { SPACING } from '@/theme/tokens';
+import { useSnackbar } from '@/toast/use-snackbar';
 
 /**
  * A modal panel above a backdrop and the keyboard, open while mounted. `children` render in the portal host, outside the
@@ -16,12 +17,15 @@ export function Overlay({ label, wrapperStyle, onDismiss, children }) {
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
   const registerOverlay = useContext(OverlayContext);
+  const { hideMessage } = useSnackbar();
   const { top } = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const [availableHeight, setAvailableHeight] = useState(windowHeight);
 
   useEffect(() => registerOverlay(), [registerOverlay]);
   useEffect(() => Keyboard.dismiss(), []);
+  // The snackbar is drawn above overlays, where an earlier message would cover their controls.
+  useEffect(() => hideMessage(), [hideMessage]);
   useEffect(() => navigation?.addListener('blur', onDismiss), [navigation, onDismiss]);
 
   return (

@@ -1,9 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { RADIUS, SPACING } from '@/theme/tokens';
+import { useColors } from '@/theme/use-colors';
 import { getErrorMessage } from '@/utils/error-message';
 
 import { SnackbarContext } from './use-snackbar';
@@ -13,16 +14,42 @@ const ACTION_DURATION_MS = 8000;
 const BOTTOM_BAR_CLEARANCE = 72;
 
 export function SnackbarHost({ isMuted, children }) {
+  const colors = useColors();
   const [snackbar, setSnackbar] = useState({ key: 0, isVisible: false, message: '' });
+  const { action, isActionDisabled, actionDelayMs } = snackbar;
 
   useAnnouncement(snackbar.isVisible && !isMuted ? snackbar.message : null);
 
-  const controls = useMemo(() => {
-    function showMessage(message, action) {
-      setSnackbar(({ key }) => ({ key: key + 1, isVisible: true, message, action }));
+  useEffect(() => {
+    if (!isActionDisabled) {
+      return undefined;
     }
 
-    return { showMessage, showError: (error) => showMessage(getErrorMessage(error)) };
+    const timeoutId = setTimeout(
+      () => setSnackbar((current) => ({ ...current, isActionDisabled: false })),
+      actionDelayMs,
+    );
+
+    return () => clearTimeout(timeoutId);
+  }, [actionDelayMs, isActionDisabled, snackbar.key]);
+
+  const controls = useMemo(() => {
+    function showMessage(message, action, actionDelayMs = 0) {
+      setSnackbar(({ key }) => ({
+        key: key + 1,
+        isVisible: true,
+        message,
+        action,
+        actionDelayMs,
+        isActionDisabled: actionDelayMs > 0,
+      }));
+    }
+
+    return {
+      showMessage,
+      showError: (error) => showMessage(getErrorMessage(error)),
+      hideMessage: () => setSnackbar((current) => ({ ...current, isVisible: false })),
+    };
   }, []);
 
   // An action's handler can show the next message before the current one reports its dismissal.
@@ -35,8 +62,10 @@ export function SnackbarHost({ isMuted, children }) {
       {children}
       <Snackbar
         key={snackbar.key}
-        action={snackbar.action}
-        duration={snackbar.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+        action={
+          action ? { ...action, disabled: isActionDisabled, labelStyle: { color: colors.inversePrimary } } : undefined
+        }
+        duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
         style={styles.snackbar}
         visible={snackbar.isVisible}
         wrapperStyle={styles.wrapper}

@@ -73,19 +73,19 @@ describe('read receipts', () => {
     expect(getReceipts(environment)).toEqual([{ channelId: CHANNEL_ID, sequence: 1 }]);
   });
 
-  test('a message that arrives behind the lock is not marked read', async () => {
+  test('a message that arrives in the background is not marked read behind the lock', async () => {
     const environment = createMessagingEnvironment();
     await openMessages(environment);
     environment.services.biometrics.isAccepted = false;
     await environment.setAppState('background');
+    await environment.channel.receiveMessage('Hello');
+    await screen.findByText('Hello', { includeHiddenElements: true });
+
     const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 6 * 60_000);
     await environment.setAppState('active');
     dateSpy.mockRestore();
+
     await screen.findByText('Midweek is locked');
-
-    await environment.channel.receiveMessage('Hello');
-
-    await screen.findByText('Hello', { includeHiddenElements: true });
     expect(getReceipts(environment)).toEqual([]);
   });
 

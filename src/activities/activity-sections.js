@@ -13,9 +13,7 @@ export function isRunning({ status }) {
 export function buildActivitySections(assignments, outboxItems) {
   const storedKeys = new Set(assignments.map(({ idempotencyKey }) => idempotencyKey));
   const undoneKeys = new Set(
-    outboxItems
-      .filter(({ kind, status }) => kind === 'cancellation' && status !== 'failed')
-      .map(({ payload }) => payload.idempotencyKey),
+    outboxItems.filter(({ kind }) => kind === 'cancellation').map(({ payload }) => payload.idempotencyKey),
   );
   const unsentRows = outboxItems
     .filter(({ id, kind }) => kind === 'assignment' && !storedKeys.has(id))

@@ -41,7 +41,13 @@ export function describeRecurrence({ recurrence, intervalWeeks, timeOfDay }, for
  * @param {import('@/api/assignments').Assignment} assignment
  */
 export function describeAssignment(assignment, today, formatter) {
-  return joinDetails(describeRecurrence(assignment, formatter), ...listProgressDetails(assignment, today, formatter));
+  // Only an active assignment has reminders.
+  const timeOfDay = assignment.status === 'active' ? assignment.timeOfDay : null;
+
+  return joinDetails(
+    describeRecurrence({ ...assignment, timeOfDay }, formatter),
+    ...listProgressDetails(assignment, today, formatter),
+  );
 }
 
 /** `In Maya’s time zone, Chicago` */

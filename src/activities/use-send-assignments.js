@@ -7,6 +7,9 @@ import { getFirstName } from '@/utils/text';
 
 import { buildScheduleRequest } from './schedule-form';
 
+// Undo can appear where Send was, so it ignores the second tap of a double tap.
+const UNDO_DELAY_MS = 500;
+
 /**
  * Returns `sendAssignments(template, clients, schedule?)`, which queues one assignment for each client and offers one
  * Undo for all of them. Without `schedule`, the activity is due once, today.
@@ -39,9 +42,10 @@ export function useSendAssignments() {
       showMessage(t('activities.results.undone', messageValues));
     }
 
-    showMessage(t(isOnline ? onlineMessageKey : 'activities.results.queued', messageValues), {
-      label: t('common.undo'),
-      onPress: undoAssignments,
-    });
+    showMessage(
+      t(isOnline ? onlineMessageKey : 'activities.results.queued', messageValues),
+      { label: t('common.undo'), onPress: undoAssignments },
+      UNDO_DELAY_MS,
+    );
   };
 }

@@ -1,3 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
 import { useFormDraft } from '@/sync/use-form-draft';
 
 import { useDiscardGuard } from './use-discard-guard';
@@ -8,9 +11,17 @@ import { useValidatedForm } from './use-validated-form';
  * `finishEditing` and then navigate.
  */
 export function useDraftForm(draftKey, schema, defaultValues) {
+  const navigation = useNavigation();
   const form = useValidatedForm(schema, defaultValues);
+  const { isDirty } = form.formState;
   const { clearDraft } = useFormDraft(draftKey, form);
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty, clearDraft);
+  const { allowLeaving } = useDiscardGuard(isDirty, clearDraft);
+
+  // A change that was reverted leaves a draft behind, whose values would replace newer defaults on the next visit.
+  useEffect(
+    () => (isDirty ? undefined : navigation.addListener('beforeRemove', clearDraft)),
+    [clearDraft, isDirty, navigation],
+  );
 
   function finishEditing() {
     clearDraft();

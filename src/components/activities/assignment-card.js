@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isRunning } from '@/activities/activity-sections';
 import { describeAssignment } from '@/activities/schedule-text';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { usePeriodicRender } from '@/hooks/use-periodic-render';
 
 import { ActivityCard } from './activity-card';
 import { AssignmentMenu } from './assignment-menu';
@@ -21,6 +22,8 @@ export function AssignmentCard({ assignment, clientFirstName, today }) {
   const formatter = useDateFormatter();
   const { title, category, status, recurrence, note, recentSlots } = assignment;
   const hasSlotStrip = status === 'active' && recurrence !== 'once' && recentSlots.length > 0;
+
+  usePeriodicRender();
 
   return (
     <ActivityCard

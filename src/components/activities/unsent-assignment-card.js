@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { describeRecurrence } from '@/activities/schedule-text';
 import { Button } from '@/components/button';
-import { ButtonRow } from '@/components/button-row';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { useConfirm } from '@/confirm/use-confirm';
@@ -10,6 +10,7 @@ import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { getFailureReason } from '@/sync/failure-reason';
 import { useOutbox } from '@/sync/use-outbox';
+import { SPACING } from '@/theme/tokens';
 import { joinDetails } from '@/utils/text';
 
 import { ActivityCard } from './activity-card';
@@ -69,12 +70,16 @@ export function UnsentAssignmentCard({ outboxItem: { id, status, errorCode, payl
           <Text color="danger" variant="note">
             {getFailureReason(errorCode)}
           </Text>
-          <ButtonRow>
+          <View style={styles.actions}>
             <Button isCompact label={t('common.delete')} variant="dangerText" onPress={confirmDeletion} />
             <Button isCompact icon="refresh" label={t('common.retry')} variant="tonal" onPress={() => retryItem(id)} />
-          </ButtonRow>
+          </View>
         </>
       ) : null}
     </ActivityCard>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, justifyContent: 'flex-end' },
+});

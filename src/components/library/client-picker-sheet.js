@@ -39,7 +39,12 @@ export function ClientPickerSheet({ template, action, onConfirm, onDismiss }) {
       contentStyle={hasClients ? styles.checklist : null}
       footer={hasClients ? confirmButton : null}
       header={
-        <TemplateHeading category={template.category} subtitle={t('library.picker.hint')} title={template.title} />
+        <TemplateHeading
+          category={template.category}
+          subtitle={t('library.picker.hint')}
+          title={template.title}
+          titleLineCount={1}
+        />
       }
       isScrollable={!hasClients}
       title={t('library.picker.title')}

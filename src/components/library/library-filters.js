@@ -18,7 +18,7 @@ export function LibraryFilters({ filters, onChange }) {
         onChangeText={(searchText) => onChange({ ...filters, searchText })}
       />
       <View>
-        <ChipRow label={t('library.category')} role="radiogroup">
+        <FilterRow label={t('library.category')} role="radiogroup">
           {[null, ...CATEGORIES].map((category) => (
             <FilterChip
               key={category}
@@ -27,8 +27,8 @@ export function LibraryFilters({ filters, onChange }) {
               onPress={() => onChange({ ...filters, category })}
             />
           ))}
-        </ChipRow>
-        <ChipRow label={t('library.modality')} role="group">
+        </FilterRow>
+        <FilterRow label={t('library.modality')} role="group">
           {MODALITIES.map((modality) => (
             <FilterChip
               key={modality}
@@ -38,13 +38,13 @@ export function LibraryFilters({ filters, onChange }) {
               onPress={() => onChange({ ...filters, modalities: toggleItem(filters.modalities, modality) })}
             />
           ))}
-        </ChipRow>
+        </FilterRow>
       </View>
     </View>
   );
 }
 
-function ChipRow({ label, role, children }) {
+function FilterRow({ label, role, children }) {
   return (
     <ScrollView
       horizontal

@@ -4,12 +4,12 @@ import { CategoryTile } from '@/components/category-tile';
 import { Text } from '@/components/text';
 import { SPACING } from '@/theme/tokens';
 
-export function TemplateHeading({ category, title, subtitle }) {
+export function TemplateHeading({ category, title, subtitle, titleLineCount = 3 }) {
   return (
     <View style={styles.heading}>
       <CategoryTile category={category} />
       <View style={styles.text}>
-        <Text numberOfLines={3} role="heading" variant="heading">
+        <Text numberOfLines={titleLineCount} role="heading" variant="heading">
           {title}
         </Text>
         <Text variant="secondary">{subtitle}</Text>

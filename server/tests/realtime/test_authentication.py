@@ -3,8 +3,10 @@ from dataclasses import replace
 import pytest
 
 from midweek.accounts.auth_sessions import start_auth_session
+from midweek.accounts.authentication import authenticate_access_token
 from midweek.accounts.models import Account
 from midweek.core.context import open_context
+from midweek.realtime import dispatcher
 from tests.support.database import execute_sql
 from tests.support.messaging import list_messages
 
@@ -90,6 +92,19 @@ async def test_handshake_after_sign_out_is_refused(connect_socket, practitioner)
     await practitioner.post("/auth/logout")
 
     socket = await connect_socket(practitioner)
+
+    assert socket.refusal["data"]["code"] == "unauthorized"
+
+
+async def test_sign_out_during_the_handshake_refuses_it(connect_socket, live_link, monkeypatch):
+    async def authenticate_then_sign_out(context, access_token):
+        account = await authenticate_access_token(context, access_token)
+        await live_link.practitioner.post("/auth/logout")
+        return account
+
+    monkeypatch.setattr(dispatcher, "authenticate_access_token", authenticate_then_sign_out)
+
+    socket = await connect_socket(live_link.practitioner)
 
     assert socket.refusal["data"]["code"] == "unauthorized"
 

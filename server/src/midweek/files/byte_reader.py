@@ -15,7 +15,7 @@ class ByteReader:
             if chunk is None:
                 break
             self._buffer += chunk
-        return bytes(self._buffer[:byte_count])
+        return bytes(memoryview(self._buffer)[:byte_count])
 
     async def read(self, byte_count: int) -> bytes:
         """Consume and return the next `byte_count` bytes; fewer only at the end of the stream."""

@@ -7,6 +7,7 @@ from typing import Any
 import socketio
 
 from midweek.accounts.authentication import authenticate_access_token
+from midweek.accounts.tokens import TokenType, decode_token
 from midweek.core.context import Runtime, open_context
 from midweek.core.errors import ApiError, RateLimitedError, UnauthorizedError
 from midweek.core.logging import describe_exception
@@ -38,7 +39,13 @@ class SocketDispatcher:
         try:
             access_token = _get_handshake_token(auth)
             async with open_context(self._runtime, ip_address) as context:
+                # Entered before the database check, so that a revocation after that check removes the socket from it.
+                claims = decode_token(context, access_token, TokenType.ACCESS)
+                auth_session_room = get_auth_session_room(claims.auth_session_id)
+                await self._socket_server.enter_room(socket_id, auth_session_room)
                 account = await authenticate_access_token(context, access_token)
+            if auth_session_room not in self._socket_server.rooms(socket_id):
+                raise UnauthorizedError(f"auth session {account.auth_session_id} ended during the handshake")
         except Exception as error:
             error_payload = _build_error_payload("connect", error)
             raise socketio.exceptions.ConnectionRefusedError(error_payload["code"], error_payload) from None
@@ -47,7 +54,6 @@ class SocketDispatcher:
         connection = self._connections[socket_id] = Connection(self._socket_server, socket_id, sender, ip_address)
         connection.set_access_token(access_token, expires_at=account.token_expires_at, now=context.now)
         await connection.enter_room(get_account_room(account.id))
-        await connection.enter_room(get_auth_session_room(account.auth_session_id))
 
     async def handle_disconnect(self, socket_id: str, _reason: str) -> None:
         if connection := self._connections.pop(socket_id, None):

@@ -6,7 +6,7 @@ import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OverlayContext } from '@/components/overlay-context';
-import { SPACING } from '@/theme/tokens';
+import { RADIUS, SPACING } from '@/theme/tokens';
 import { useSnackbar } from '@/toast/use-snackbar';
 
 /**
@@ -32,7 +32,13 @@ export function Overlay({ label, wrapperStyle, onDismiss, children }) {
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill} onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}>
-          <Modal visible overlayAccessibilityLabel={t('common.close')} style={wrapperStyle} onDismiss={onDismiss}>
+          <Modal
+            visible
+            contentContainerStyle={styles.surface}
+            overlayAccessibilityLabel={t('common.close')}
+            style={wrapperStyle}
+            onDismiss={onDismiss}
+          >
             <View aria-modal aria-label={label} role="dialog" style={{ maxHeight: availableHeight - top - SPACING.xl }}>
               {children}
             </View>
@@ -45,4 +51,6 @@ export function Overlay({ label, wrapperStyle, onDismiss, children }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Paper's surface casts a shadow, which must follow the panel's corners.
+  surface: { borderRadius: RADIUS.sheet },
 });

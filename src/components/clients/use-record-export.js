@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { createReauthenticationHeaders } from '@/api/account-security';
 import { ApiError } from '@/api/api-error';
@@ -7,11 +8,19 @@ import { useAuth } from '@/auth/auth-context';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useReauthentication } from '@/security/use-reauthentication';
 import { useServices } from '@/services/services-context';
+import { selectIsLocked } from '@/store/lock-slice';
 import { useSnackbar } from '@/toast/use-snackbar';
 import { getToday } from '@/utils/dates';
 
 const IDLE_STATE = { status: 'idle' };
 const ERROR_CODES_BY_STATUS = { 403: 'reauthentication_required', 404: 'not_found', 429: 'rate_limited' };
+
+function toExportError({ code = 'internal_error', status }) {
+  return new ApiError({
+    code: code === 'cancelled' ? 'export_interrupted' : (ERROR_CODES_BY_STATUS[status] ?? code),
+    status,
+  });
+}
 
 /**
  * Asks for the password, downloads the link's record and opens the share sheet. `status` is `idle`, `reauthenticating`,
@@ -24,13 +33,22 @@ export function useRecordExport(link, { onEnd }) {
   const { requestReauthenticationToken } = useReauthentication();
   const { showMessage } = useSnackbar();
   const { timeZone } = useDateFormatter();
+  const isLocked = useSelector(selectIsLocked);
   const [state, setState] = useState(IDLE_STATE);
   const abortControllerRef = useRef(null);
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
+  // The share sheet would open above the lock screen and hand the record to whoever holds the phone.
+  useEffect(() => {
+    if (isLocked) {
+      abortControllerRef.current?.abort();
+    }
+  }, [isLocked]);
+
   function endExport() {
     abortControllerRef.current?.abort();
+    abortControllerRef.current = null;
     setState(IDLE_STATE);
     onEnd?.();
   }
@@ -51,9 +69,6 @@ export function useRecordExport(link, { onEnd }) {
   }
 
   async function startExport() {
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
-
     setState({ status: 'reauthenticating' });
     const reauthenticationToken = await requestReauthenticationToken();
 
@@ -62,16 +77,20 @@ export function useRecordExport(link, { onEnd }) {
       return;
     }
 
+    const abortController = new AbortController();
+
+    abortControllerRef.current = abortController;
     setState({ status: 'downloading', loadedBytes: 0 });
     try {
-      if (await shareRecord(reauthenticationToken, signal)) {
+      if (await shareRecord(reauthenticationToken, abortController.signal)) {
         showMessage(t('clients.export.done', { name: link.displayName }));
       }
       endExport();
-    } catch ({ code, status }) {
-      if (!signal.aborted) {
-        const error = new ApiError({ code: ERROR_CODES_BY_STATUS[status] ?? code ?? 'internal_error', status });
-        setState({ status: 'failed', error });
+    } catch (failure) {
+      const wasCancelledByUser = abortControllerRef.current !== abortController;
+
+      if (!wasCancelledByUser) {
+        setState({ status: 'failed', error: toExportError(failure) });
       }
     }
   }

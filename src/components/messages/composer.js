@@ -16,7 +16,7 @@ import { QuotedEntry } from '@/components/messages/quoted-entry';
 import { useFileUpload } from '@/hooks/use-file-upload';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
-export function Composer({ link }) {
+export function Composer({ link, inputRef }) {
   const { t } = useTranslation();
   const { text, attachment, quote, length, isTooLong, canSend, updateDraft, sendDraft } = useMessageDraft(link);
   const reportTyping = useReportTyping(link.chatChannelId);
@@ -63,6 +63,7 @@ export function Composer({ link }) {
           onPress={() => setIsSheetOpen(true)}
         />
         <Input
+          ref={inputRef}
           multiline
           aria-label={t('messages.composer.label')}
           frameStyle={styles.inputFrame}

@@ -58,12 +58,13 @@ function CompletionCard({ overview }) {
     value ? t('overview.completion.done', overview) : t('overview.completion.none'),
     openSlotCount > 0 && t('overview.completion.open', { count: openSlotCount }),
   ].filter(Boolean);
-  const comparison = value && previousPercent !== null ? t('overview.completion.previous', { previousPercent }) : null;
+  const trend = value && previousPercent !== null ? getTrend(percent - previousPercent) : null;
+  const change = trend && t(`overview.completion.change.${trend}`, { previousPercent });
 
   return (
     <FigureCard
       graphic={value ? <CompletionRing percent={percent} size={width < NARROW_WINDOW_WIDTH ? 32 : 46} /> : null}
-      summary={joinPhrases(t('overview.completion.title'), value, ...lines, comparison)}
+      summary={joinPhrases(t('overview.completion.title'), value, ...lines, change)}
       title={t('overview.completion.title')}
       value={value}
     >
@@ -72,7 +73,7 @@ function CompletionCard({ overview }) {
           {line}
         </Text>
       ))}
-      {comparison ? <Comparison text={comparison} trend={getTrend(percent - previousPercent)} /> : null}
+      {trend ? <Comparison text={change} trend={trend} /> : null}
     </FigureCard>
   );
 }

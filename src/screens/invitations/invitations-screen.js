@@ -6,13 +6,20 @@ import { Button } from '@/components/button';
 import { DetailHeader } from '@/components/detail-header';
 import { EmptyState } from '@/components/empty-state';
 import { InvitationRow } from '@/components/invitations/invitation-row';
-import { isReceived } from '@/components/invitations/invitation-status';
+import { isAwaitingClient, isReceived } from '@/components/invitations/invitation-status';
 import { QueryList } from '@/components/query-list';
 import { Screen } from '@/components/screen';
 import { ListSkeleton } from '@/components/skeleton';
 import { ROUTES } from '@/navigation/routes';
 
 const renderInvitation = (invitation) => <InvitationRow invitation={invitation} />;
+
+/** Pending ones come first. */
+function listSentInvitations(invitations) {
+  return invitations
+    .filter((invitation) => !isReceived(invitation))
+    .sort((first, second) => isAwaitingClient(second) - isAwaitingClient(first));
+}
 
 export function InvitationsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -22,7 +29,7 @@ export function InvitationsScreen({ navigation }) {
   const sections = useMemo(
     () => [
       { title: t('invitations.received'), items: invitations?.filter(isReceived) ?? [] },
-      { title: t('invitations.sent'), items: invitations?.filter((invitation) => !isReceived(invitation)) ?? [] },
+      { title: t('invitations.sent'), items: listSentInvitations(invitations ?? []) },
     ],
     [invitations, t],
   );

@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { useLink } from '@/api/links';
 import { usePractitioner } from '@/api/practitioner';
-import { useUpdateMessageDraft } from '@/chat/use-message-draft';
+import { useReplyQuote } from '@/chat/use-reply-quote';
 import { ChannelStatus } from '@/components/messages/channel-status';
 import { Composer } from '@/components/messages/composer';
 import { MessagingOffNote } from '@/components/messages/messaging-off-note';
@@ -14,22 +14,15 @@ import { QueryPlaceholder } from '@/components/query-placeholder';
 import { useClientLinkId } from '@/navigation/client-link-context';
 import { createStyleHook } from '@/theme/create-style-hook';
 
-export function MessagesScreen({ navigation, route }) {
+export function MessagesScreen() {
   const styles = useStyles();
   const linkId = useClientLinkId();
   const linkQuery = useLink(linkId);
   const { data: practitioner } = usePractitioner();
-  const updateDraft = useUpdateMessageDraft(linkId);
+  const inputRef = useRef(null);
   const link = linkQuery.data;
-  const quote = route.params?.quote;
 
-  // The quote moves into the draft, where it can be removed and survives a restart.
-  useEffect(() => {
-    if (quote) {
-      updateDraft({ quote });
-      navigation.setParams({ quote: undefined });
-    }
-  }, [navigation, quote, updateDraft]);
+  useReplyQuote(linkId, inputRef);
 
   if (!link) {
     return (
@@ -46,7 +39,7 @@ export function MessagesScreen({ navigation, route }) {
       <Thread link={link} />
       <ChannelStatus link={link} />
       {practitioner.messagingEnabled && link.messagingEnabled ? (
-        <Composer link={link} />
+        <Composer inputRef={inputRef} link={link} />
       ) : (
         <MessagingOffNote isOffForAllClients={!practitioner.messagingEnabled} link={link} />
       )}

@@ -1,0 +1,79 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import {
+  createClientEnvironment,
+  findButton,
+  getRequestBodies,
+  LINK_PATH,
+  openOverview,
+  pressButton,
+} from './client-environment';
+
+async function openMenu(link) {
+  const environment = createClientEnvironment({ link });
+  await openOverview(environment);
+  await pressButton('Client options');
+  return environment;
+}
+
+test('renaming trims the name and shows it in the header', async () => {
+  await openMenu();
+  await pressButton('Rename');
+
+  await fireEvent.changeText(screen.getByLabelText('Name'), '  Maya O. ');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Maya O.' })).toBeOnTheScreen();
+});
+
+test('a blank name is refused', async () => {
+  const { api } = await openMenu();
+  await pressButton('Rename');
+
+  await fireEvent.changeText(screen.getByLabelText('Name'), ' ');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
+  expect(api.history.patch).toEqual([]);
+});
+
+test('a failed rename keeps the typed name', async () => {
+  const { services } = await openMenu();
+  await pressButton('Rename');
+  await fireEvent.changeText(screen.getByLabelText('Name'), 'Maya O.');
+  await act(async () => services.connectivity.setOnline(false));
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('This needs a connection. Check yours and try again.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya O.');
+});
+
+test('closing a changed name asks first', async () => {
+  await openMenu();
+  await pressButton('Rename');
+  await fireEvent.changeText(screen.getByLabelText('Name'), 'Maya O.');
+
+  await userEvent.press(screen.getByLabelText('Close', { includeHiddenElements: true }));
+
+  expect(await findButton('Keep editing')).toBeOnTheScreen();
+});
+
+test('the switch turns messaging off for this client', async () => {
+  const { api } = await openMenu();
+
+  await fireEvent.press(screen.getByRole('switch', { name: /^Messaging/ }));
+
+  await waitFor(() => expect(getRequestBodies(api, 'patch', LINK_PATH)).toEqual([{ messagingEnabled: false }]));
+  expect(screen.getByRole('switch', { name: /^Messaging/ })).not.toBeChecked();
+});
+
+test('the switch returns to its state when the change fails', async () => {
+  const { api } = await openMenu();
+  api.onPatch(LINK_PATH).reply(500);
+
+  await fireEvent.press(screen.getByRole('switch', { name: /^Messaging/ }));
+  await screen.findByText('Something went wrong on our side. Please try again.');
+
+  expect(screen.getByRole('switch', { name: /^Messaging/ })).toBeChecked();
+});

@@ -1,0 +1,120 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import * as clientChips from '@/components/clients/client-chips';
+
+import { renderApp } from '../support/render-app';
+import { createTestEnvironment } from '../support/test-environment';
+import { findButton, pressButton, toPage } from './client-environment';
+import { buildClient } from './client-fixtures';
+
+const MAYA = buildClient();
+const TOMAS = buildClient({ linkId: 'link-2', chatChannelId: 'channel-2', displayName: 'Tomás Ferreira' });
+
+async function openClients(clients) {
+  const environment = createTestEnvironment();
+  environment.api.onGet('/clients').reply(200, toPage(clients));
+  await renderApp(environment);
+  await screen.findByLabelText('Search clients');
+  return environment;
+}
+
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
+test('without clients, the screen offers an invitation', async () => {
+  await renderApp(createTestEnvironment());
+
+  expect(await screen.findByText('No clients yet')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Invite a client' })).toBeOnTheScreen();
+});
+
+test('a failed load can be retried', async () => {
+  const environment = createTestEnvironment();
+  environment.api.onGet('/clients').reply(500);
+  await renderApp(environment);
+  const retryButton = await findButton('Retry');
+  environment.api.onGet('/clients').reply(200, toPage([MAYA]));
+
+  await fireEvent.press(retryButton);
+
+  expect(await findButton(/^Maya Okafor/)).toBeOnTheScreen();
+});
+
+test('clients appear under their triage sections, and an empty section is omitted', async () => {
+  await openClients([{ ...TOMAS, section: 'attention' }, MAYA]);
+
+  const texts = screen.getAllByText(/^(Needs attention|Today|All clients|Maya Okafor|Tomás Ferreira)$/);
+
+  expect(texts.map((text) => text.props.children)).toEqual([
+    'Needs attention',
+    'Tomás Ferreira',
+    'All clients',
+    'Maya Okafor',
+  ]);
+});
+
+test('a row reads as one sentence, with the most urgent state first', async () => {
+  await openClients([
+    buildClient({
+      hasSelfHarmRequest: true,
+      openHelpRequestCount: 2,
+      unreadMessageCount: 2,
+      daysWithoutCheckIn: 6,
+      responseCountSinceLastSession: 5,
+      averageMood: 7,
+      moodTrend: 'down',
+    }),
+  ]);
+
+  expect(await findButton(/^Maya Okafor/)).toHaveAccessibleName(
+    'Maya Okafor, PHQ-9 item 9, Needs help, 2 unread, No check-in for 6 days, 5 done, ' +
+      'Average mood 7.0 out of 10, down from last week, No activity yet',
+  );
+});
+
+test('a failed outbox item adds a "Not sent" chip', () => {
+  expect(clientChips.getClientChips(MAYA, true).map((chip) => chip.label)).toEqual(['Not sent']);
+});
+
+test('search ignores case and accents', async () => {
+  await openClients([MAYA, TOMAS]);
+
+  await fireEvent.changeText(screen.getByLabelText('Search clients'), 'TOMAS');
+
+  expect(screen.getByText('Tomás Ferreira')).toBeOnTheScreen();
+  expect(screen.queryByText('Maya Okafor')).toBeNull();
+});
+
+test('a search without a match offers the whole list', async () => {
+  await openClients([MAYA]);
+  await fireEvent.changeText(screen.getByLabelText('Search clients'), 'Zed');
+
+  await pressButton('Show all clients');
+
+  expect(screen.getByText('Maya Okafor')).toBeOnTheScreen();
+});
+
+test('a list of 200 clients mounts 11 rows', async () => {
+  await openClients(
+    Array.from({ length: 200 }, (_, index) => buildClient({ linkId: `link-${index}`, displayName: `Client ${index}` })),
+  );
+
+  expect(screen.getAllByText(/^Client \d+$/)).toHaveLength(11);
+});
+
+test('an incoming message renders only its client’s row', async () => {
+  // A row builds its chips once per render.
+  const rowRenders = jest.spyOn(clientChips, 'getClientChips');
+  const { api, socketServer } = await openClients([MAYA, TOMAS]);
+  const createdAt = new Date().toISOString();
+  api.onGet('/clients').reply(200, toPage([{ ...TOMAS, section: 'attention', unreadMessageCount: 1 }, MAYA]));
+  rowRenders.mockClear();
+
+  await act(async () =>
+    socketServer.emit('message:new', { id: 'message-1', linkId: 'link-2', senderRole: 'client', createdAt }),
+  );
+  await screen.findByText('1 unread');
+
+  expect(new Set(rowRenders.mock.calls.map(([client]) => client.displayName))).toEqual(new Set(['Tomás Ferreira']));
+});

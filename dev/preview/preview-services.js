@@ -24,6 +24,9 @@ export function createPreviewServices() {
     filePicker: browserFilePicker,
     share: createBrowserShare(fakes),
     clipboard: {
+      get text() {
+        return fakes.clipboard.text;
+      },
       setText(text) {
         fakes.clipboard.setText(text);
         navigator.clipboard.writeText(text);

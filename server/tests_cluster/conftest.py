@@ -13,6 +13,11 @@ from tests_cluster.processes import RedisProcess, ServerProcess
 pytest_plugins = ["tests.conftest"]
 
 
+def pytest_addoption(parser):
+    parser.addoption("--full-workload", action="store_true", help="run the fault test at its full size")
+    parser.addoption("--fault-seed", type=int, default=1, help="seed of the fault test's items and fault schedule")
+
+
 @pytest.fixture
 def clock():
     return SystemClock()

@@ -9,7 +9,7 @@ import { createServer as createViteServer } from 'vite';
 import { createDevApi } from '../simulator/dev-api.mjs';
 import { previewPort, previewUrl, serverPort, serverUrl } from './settings.mjs';
 
-const PYTHON_PATH = `${process.cwd()}/server/.venv/bin/python`;
+const VENV_BIN_DIRECTORY = `${process.cwd()}/server/.venv/bin`;
 const POLL_INTERVAL_MS = 200;
 
 function exitWithError(message) {
@@ -27,11 +27,12 @@ async function assertPortIsFree(port, variableName) {
 
 /** The server creates, migrates and seeds its database before it listens, and reports its own failures. */
 function startServer() {
-  if (!existsSync(PYTHON_PATH)) {
+  // Poetry installs this command last.
+  if (!existsSync(`${VENV_BIN_DIRECTORY}/midweek`)) {
     exitWithError("The server's packages are missing. Run: (cd server && poetry install)");
   }
   const args = ['-m', 'dev', '--port', String(serverPort), ...process.argv.slice(2)];
-  const server = spawn(PYTHON_PATH, args, { cwd: 'server', stdio: 'inherit' });
+  const server = spawn(`${VENV_BIN_DIRECTORY}/python`, args, { cwd: 'server', stdio: 'inherit' });
   server.on('exit', (exitCode) => process.exit(exitCode ?? 0));
   process.on('exit', () => server.kill());
   for (const signal of ['SIGINT', 'SIGTERM']) {

@@ -14,6 +14,13 @@ export function ExportDialog({ displayName, recordExport }) {
   const { t } = useTranslation();
   const { loadedBytes, error, startExport, endExport } = recordExport;
 
+  // A touch on the backdrop, which also postpones the auto-lock, must not cancel the download.
+  function handleDismiss() {
+    if (error) {
+      endExport();
+    }
+  }
+
   return (
     <Dialog
       actions={
@@ -24,7 +31,7 @@ export function ExportDialog({ displayName, recordExport }) {
       }
       message={error ? null : t('clients.export.message', { name: displayName })}
       title={t(error ? 'clients.export.failedTitle' : 'clients.export.title')}
-      onDismiss={endExport}
+      onDismiss={handleDismiss}
     >
       {error ? (
         <ErrorNotice error={error} />

@@ -56,12 +56,16 @@ export function SessionSheet({ link, onClose }) {
 
   return (
     <FormSheet
-      footer={<Button isLoading={isPending} label={t('common.save')} onPress={submit} />}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button isLoading={isPending} label={t('common.save')} onPress={submit} />
+        </>
+      }
       isDirty={form.formState.isDirty}
       title={t('overview.session.title')}
       onClose={onClose}
     >
-      <ErrorNotice error={error} onRetry={submit} />
       <DateTimeField
         control={form.control}
         label={t('overview.session.date')}

@@ -22,6 +22,8 @@ export function SlotStrip({ slots, today }) {
   const styles = useStyles();
   const { formatCalendarDate } = useDateFormatter();
   const isWithinOneWeek = countDaysBetween(slots[0].dueDate, today) < DAYS_PER_WEEK;
+  // At 320 points a slot is narrower than `Dec 30` on one line.
+  const labelFormat = isWithinOneWeek ? 'ddd' : 'MMM[\n]D';
   const summary = slots
     .map(({ dueDate, status }) => t(`activities.slots.${status}`, { date: formatCalendarDate(dueDate, today) }))
     .join('. ');
@@ -34,7 +36,7 @@ export function SlotStrip({ slots, today }) {
             {ICONS_BY_STATUS[status] ? <Icon size={18} {...ICONS_BY_STATUS[status]} /> : null}
           </View>
           <Text isCentered color="secondaryText" maxFontSizeMultiplier={1.15} variant="caption">
-            {dueDate === today ? t('common.today') : moment.utc(dueDate).format(isWithinOneWeek ? 'ddd' : 'MMM D')}
+            {dueDate === today ? t('common.today') : moment.utc(dueDate).format(labelFormat)}
           </Text>
         </View>
       ))}

@@ -13,9 +13,9 @@ export function Phone({ hasSystemBars, children }) {
 
   return (
     <>
-      <div className="app" inert={appState === 'background'}>
+      <main className="app" inert={appState === 'background'}>
         {children}
-      </div>
+      </main>
       {appState === 'background' && <HomeScreen />}
       {hasSystemBars ? <SystemBars /> : null}
     </>

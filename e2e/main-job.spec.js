@@ -31,7 +31,7 @@ test('a new practitioner signs up, links a client, sends an activity and reads t
 
   await test.step('read the overview', async () => {
     await page.getByRole('tab', { name: 'Overview' }).click();
-    await expect(page.getByText('8.0')).toBeInViewport();
+    await expect(page.getByText('8.0 / 10')).toBeInViewport();
     await expect(page.getByText('100%')).toBeVisible();
   });
 

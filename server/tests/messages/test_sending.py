@@ -164,8 +164,9 @@ async def test_send_is_audited(chat, database_url):
     ]
 
 
-async def test_text_message_takes_one_statement(chat, live_app):
+async def test_text_message_needs_no_query_besides_its_insert(chat, live_app):
+    # The insert runs directly on the driver, so it is not among the recorded statements.
     with record_statements(live_app.state.runtime) as statements:
-        await chat.client_socket.send(chat.link)
+        ack = await chat.client_socket.send(chat.link)
 
-    assert len(statements) == 1
+    assert (ack["message"]["sequence"], statements) == (1, [])

@@ -3,13 +3,14 @@
 Each step is a common table expression that selects from `_OPEN_LINK`, so none writes unless the sender may send.
 """
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CTE, ColumnElement, Row, Select, Uuid, bindparam, exists, literal, null, or_, select
+from asyncpg import UniqueViolationError
+from sqlalchemy import CTE, ColumnElement, Select, Uuid, bindparam, exists, literal, null, or_, select
 from sqlalchemy.dialects.postgresql import Insert, insert
-from sqlalchemy.exc import IntegrityError
 from sqlmodel import SQLModel, col
 
 from midweek.accounts.models import AuthSession, Practitioner, Role
@@ -18,14 +19,13 @@ from midweek.audit.service import build_audit_event_values
 from midweek.core.context import Context
 from midweek.links.access import ACTIVE_LINK_BY_CHANNEL_ID
 from midweek.links.models import ClientLink
+from midweek.messages.autocommit import AutocommitStatement
 from midweek.messages.models import Channel, Message
 from midweek.messages.schemas import MessageSend
 from midweek.notifications.creation import build_notification_upsert
 from midweek.notifications.models import NotificationKind
 
 AnyColumns = tuple[Any, ...]
-
-UNIQUE_VIOLATION_SQLSTATE = "23505"
 
 
 @dataclass(frozen=True)
@@ -116,10 +116,10 @@ def _build_statement(sender_role: Role) -> Select[*AnyColumns]:
     return result.add_columns(sequence).add_cte(_build_audit_step())
 
 
-_STATEMENTS = {role: _build_statement(role) for role in Role}
+_STATEMENTS = {role: AutocommitStatement(_build_statement(role)) for role in Role}
 
 
-async def insert_message(context: Context, sender: Sender, request: MessageSend) -> Row[*AnyColumns] | None:
+async def insert_message(context: Context, sender: Sender, request: MessageSend) -> Mapping[str, Any] | None:
     """Commit the message with its counters, audit event and notification, on a connection of its own.
 
     `context` must not hold a transaction. The row has `sequence`, `link_id`, `practitioner_id` and, for a client's
@@ -135,17 +135,13 @@ async def insert_message(context: Context, sender: Sender, request: MessageSend)
         "resource_id": request.channel_id,
         "message_id": request.id,
         "sender_role": sender.role,
-        "text": request.text,
+        "text": context.keyring.encrypt(request.text.encode()),
         "attachment_key": request.attachment_key,
         "response_id": request.response_id,
         "now": context.now,
         **{f"audit_{name}": value for name, value in audit_values.items()},
     }
-    async with context.runtime.engine.connect() as connection:
-        await connection.execution_options(isolation_level="AUTOCOMMIT")
-        try:
-            return (await connection.execute(_STATEMENTS[sender.role], parameters)).first()
-        except IntegrityError as error:
-            if getattr(error.orig, "sqlstate", None) != UNIQUE_VIOLATION_SQLSTATE:
-                raise
-            return None
+    try:
+        return await _STATEMENTS[sender.role].fetch_row(context.runtime.engine, parameters)
+    except UniqueViolationError:
+        return None

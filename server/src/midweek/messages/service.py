@@ -1,7 +1,8 @@
+from collections.abc import Mapping
 from functools import partial
 from typing import Any
 
-from sqlalchemy import Row, func
+from sqlalchemy import func
 from sqlmodel import col, select
 
 from midweek.accounts.models import Role
@@ -34,8 +35,8 @@ async def try_send_text_message(context: Context, sender: Sender, request: Messa
     message = MessageDetail(
         id=request.id,
         channel_id=request.channel_id,
-        link_id=row.link_id,
-        sequence=row.sequence,
+        link_id=row["link_id"],
+        sequence=row["sequence"],
         sender_id=sender.account_id,
         sender_role=sender.role,
         text=request.text,
@@ -52,9 +53,10 @@ async def try_send_text_message(context: Context, sender: Sender, request: Messa
 
 
 async def send_message(context: Context, link: AuthorizedLink, request: MessageSend) -> MessageDetail:
-    """Commit and announce the message. A repeated `request.id` returns the stored message and has no other effect."""
+    """Commit and announce the message. A repeated `request.id` returns the stored message and announces nothing."""
     # First, so that a retry after a lost acknowledgement succeeds even if a new message would be refused by now.
     if stored_message := await find_sent_message(context, link, request.id):
+        await record_link_access(context, link, AuditAction.LIST, "message", stored_message.id)
         return stored_message
     check_messaging_enabled(link)
     await _check_content(context, link, request)
@@ -69,14 +71,14 @@ async def send_message(context: Context, link: AuthorizedLink, request: MessageS
     return message
 
 
-def _announce_message(context: Context, message: MessageDetail, row: Row[*tuple[Any, ...]]) -> None:
+def _announce_message(context: Context, message: MessageDetail, row: Mapping[str, Any]) -> None:
     context.run_after_commit(
         partial(
             context.event_publisher.emit_to_channel,
             message.channel_id,
             "message:new",
             message.model_dump(mode="json"),
-            practitioner_id=row.practitioner_id,
+            practitioner_id=row["practitioner_id"],
         )
     )
     if message.sender_role is Role.CLIENT:

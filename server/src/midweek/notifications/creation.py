@@ -1,10 +1,11 @@
 """The two halves of creating a notification: the statement, which another can embed, and what follows its commit."""
 
+from collections.abc import Mapping
 from functools import partial
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import DateTime, Row, Select, bindparam, false, func, literal, select
+from sqlalchemy import DateTime, Select, bindparam, false, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
@@ -57,23 +58,23 @@ def build_notification_upsert(source: Select[*AnyColumns]) -> Select[*AnyColumns
 
 
 def announce_notification(
-    context: Context, row: Row[*AnyColumns], *, kind: NotificationKind, ref_id: UUID, has_help_request: bool = False
+    context: Context, row: Mapping[str, Any], *, kind: NotificationKind, ref_id: UUID, has_help_request: bool = False
 ) -> None:
     """After the commit, emit `notification:new`, and push if the practitioner's toggle is on."""
-    event = NotificationEvent(id=row.notification_id, kind=kind, ref_id=ref_id, link_id=row.link_id)
+    event = NotificationEvent(id=row["notification_id"], kind=kind, ref_id=ref_id, link_id=row["link_id"])
     payload = event.model_dump(mode="json")
     context.run_after_commit(
-        partial(context.event_publisher.emit_to_account, row.practitioner_id, "notification:new", payload)
+        partial(context.event_publisher.emit_to_account, row["practitioner_id"], "notification:new", payload)
     )
-    if row.push_tokens and _is_push_enabled(row, kind, has_help_request):
-        context.run_after_commit(partial(dispatch_push, context.services.push_sender, row.push_tokens, event))
+    if row["push_tokens"] and _is_push_enabled(row, kind, has_help_request):
+        context.run_after_commit(partial(dispatch_push, context.services.push_sender, row["push_tokens"], event))
 
 
-def _is_push_enabled(row: Row[*AnyColumns], kind: NotificationKind, has_help_request: bool) -> bool:
+def _is_push_enabled(row: Mapping[str, Any], kind: NotificationKind, has_help_request: bool) -> bool:
     match kind:
         case NotificationKind.MESSAGE:
-            return bool(row.notify_on_message)
+            return bool(row["notify_on_message"])
         case NotificationKind.COMPLETION:
-            return bool(row.notify_on_completion or (has_help_request and row.notify_on_help_request))
+            return bool(row["notify_on_completion"] or (has_help_request and row["notify_on_help_request"]))
         case NotificationKind.INVITATION:
             return True

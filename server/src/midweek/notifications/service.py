@@ -39,7 +39,8 @@ async def create_notification(
             "now": context.now,
         },
     )
-    announce_notification(context, result.one(), kind=kind, ref_id=ref_id, has_help_request=has_help_request)
+    row = dict(result.mappings().one())
+    announce_notification(context, row, kind=kind, ref_id=ref_id, has_help_request=has_help_request)
 
 
 async def mark_notifications_read(

@@ -82,7 +82,7 @@ def _load_settings() -> Settings:
         sys.exit("\n".join(["midweek: invalid environment variables", *reasons]))
 
 
-def _create_services(settings: Settings) -> Services:
+def create_services(settings: Settings) -> Services:
     return Services(
         clock=SystemClock(),
         mailer=SmtpMailer(settings.smtp_url, settings.mail_from),
@@ -97,7 +97,7 @@ async def _open_runtime() -> AsyncIterator[Runtime]:
     settings = _load_settings()
     # This process holds no sockets; with REDIS_URL its events reach those of the servers.
     event_publisher = SocketEventPublisher(create_socket_server(settings))
-    runtime = create_runtime(settings, _create_services(settings), event_publisher)
+    runtime = create_runtime(settings, create_services(settings), event_publisher)
     try:
         await check_database_connection(runtime.engine)
         yield runtime
@@ -107,7 +107,7 @@ async def _open_runtime() -> AsyncIterator[Runtime]:
 
 def _run_server(host: str, port: int) -> None:
     settings = _load_settings()
-    serve_app(create_app(settings, _create_services(settings)), settings, host, port)
+    serve_app(create_app(settings, create_services(settings)), settings, host, port)
 
 
 async def _migrate_database() -> None:

@@ -2,7 +2,7 @@ from uuid import UUID
 
 import pytest
 
-from tests.support.care import link_accounts, list_items, read_error
+from tests.support.care import link_accounts, list_items, read_error, read_json
 
 
 @pytest.mark.parametrize("path", ["/clients", "/invitations", "/notifications"])
@@ -94,3 +94,34 @@ async def test_new_invitation_reactivates_the_same_link_with_its_history(link):
 
     assert new_link == link
     assert [item["id"] for item in await new_link.list_responses()] == [response["id"]]
+
+
+@pytest.mark.parametrize("path", ["/invitations", "/notifications"])
+async def test_archived_clients_own_invitation_disappears(practitioner, client, path):
+    invitation = read_json(await client.post("/companion/invitations", json={"inviteeEmail": practitioner.email}))
+    link = read_json(await practitioner.post(f"/invitations/{invitation['id']}/accept"))
+
+    await practitioner.patch(f"/links/{link['id']}", json={"status": "archived"})
+
+    assert await list_items(practitioner, path) == []
+
+
+@pytest.mark.parametrize("path", ["/invitations", "/notifications"])
+async def test_expired_invitations_from_and_to_an_archived_client_disappear(practitioner, client, clock, path):
+    await client.post("/companion/invitations", json={"inviteeEmail": practitioner.email})
+    await practitioner.post("/invitations", json={"inviteeName": "Maya", "inviteeEmail": client.email})
+    clock.advance_time(days=15)
+    link = await link_accounts(practitioner, client)
+
+    await link.update(status="archived")
+
+    assert await list_items(practitioner, path) == []
+
+
+@pytest.mark.parametrize("path", ["/invitations", "/notifications"])
+async def test_new_invitation_from_an_archived_client_is_listed(link, path):
+    await link.update(status="archived")
+
+    await link.client.post("/companion/invitations", json={"inviteeEmail": link.practitioner.email})
+
+    assert len(await list_items(link.practitioner, path)) == 1

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, or_, update
+from sqlalchemy import ColumnElement, and_, exists, func, or_, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 
@@ -17,6 +17,7 @@ from midweek.core.pagination import PageRequest, apply_keyset, build_page
 from midweek.invitations.codes import generate_code
 from midweek.invitations.models import IS_PENDING, Invitation, InvitationStatus
 from midweek.invitations.schemas import InvitationDetail, InvitationPage
+from midweek.links.archived_invitations import is_archived_invitation
 from midweek.links.models import ClientLink, LinkStatus
 from midweek.notifications.models import NotificationKind
 from midweek.notifications.service import create_notification, mark_notifications_read
@@ -88,9 +89,9 @@ async def create_invitation(
 async def list_invitations(
     context: Context, practitioner: AuthenticatedAccount, page_request: PageRequest
 ) -> InvitationPage:
-    query = _WITH_CLIENT.outerjoin(ClientLink, col(ClientLink.id) == Invitation.link_id).where(
+    query = _WITH_CLIENT.where(
         or_(is_sent_by(practitioner), is_addressed_to(practitioner)),
-        col(ClientLink.archived_at).is_(None),
+        ~exists().where(is_archived_invitation(practitioner.id)),
     )
     result = await context.db_session.exec(
         apply_keyset(query, page_request, col(Invitation.created_at), col(Invitation.id))

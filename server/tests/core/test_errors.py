@@ -45,6 +45,12 @@ async def test_validation_error_names_the_parameter_and_the_length_of_its_value(
     }
 
 
+async def test_validation_error_omits_a_secret_that_was_sent_as_a_number(auth_flows):
+    response = await auth_flows.log_in(password=938271604152)
+
+    assert response.json()["fields"] == {"password": "Input should be a valid string (got int)"}
+
+
 @pytest.mark.parametrize(
     "body", [b"", b"{", b"[]", b"\xff\xfe\xfd", b'{"email": NaN}', b"9" * 5000], ids=lambda body: repr(body[:16])
 )

@@ -29,6 +29,9 @@ def _get_reason(error: Mapping[str, Any]) -> str:
     reason = str(error["msg"]).removeprefix("Value error, ")
     if error["type"] in {"missing", "json_invalid"}:
         return reason
+    if error["type"] == "string_type":
+        # A password or code can arrive as a number.
+        return f"{reason} (got {type(error['input']).__name__})"
     return f"{reason} (got {_describe_value(error['input'])})"
 
 

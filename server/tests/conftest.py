@@ -17,7 +17,7 @@ from tests.support.commands import generate_encryption_key, run_command
 from tests.support.database import create_scratch_database
 from tests.support.stand_ins import FakeClock, RecordingEventPublisher, RecordingMailer, RecordingPushSender
 
-pytest_plugins = ["tests.support.care", "tests.support.messaging"]
+pytest_plugins = ["tests.support.care", "tests.support.messaging", "tests.support.practice"]
 
 MIN_BCRYPT_ROUNDS = 4
 

@@ -51,3 +51,17 @@ def record_statements(runtime):
         yield statements
     finally:
         event.remove(runtime.engine.sync_engine, "before_cursor_execute", record_statement)
+
+
+async def list_table_names(database_url):
+    rows = await execute_sql(database_url, "SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
+    return [row["tablename"] for row in rows]
+
+
+async def dump_database(database_url):
+    """Return each table's rows as pg_dump writes them: as text, with a bytea in hexadecimal."""
+    statement = " UNION ALL ".join(
+        f"SELECT '{name}', array(SELECT entry::text FROM \"{name}\" AS entry ORDER BY 1)"
+        for name in await list_table_names(database_url)
+    )
+    return dict(await execute_sql(database_url, statement))

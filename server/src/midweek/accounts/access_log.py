@@ -8,6 +8,7 @@ from sqlmodel import col, select
 
 from midweek.accounts.schemas import AccessLogItem
 from midweek.audit.models import IS_IN_ACCESS_LOG, AuditAction, AuditEvent
+from midweek.audit.service import record_audit_event
 from midweek.core.context import Context
 from midweek.core.pagination import PageRequest, apply_keyset, build_page
 from midweek.core.schemas import Page
@@ -35,6 +36,7 @@ async def list_access_log(context: Context, practitioner_id: UUID, page_request:
     result = await context.db_session.exec(
         apply_keyset(statement, page_request, col(AuditEvent.created_at), col(AuditEvent.sequence))
     )
+    await record_audit_event(context, actor_id=practitioner_id, action=AuditAction.LIST, resource_type="audit_event")
     return build_page(
         result.all(),
         page_request,

@@ -21,6 +21,13 @@ def build_client_response(client: Client, email: str) -> ClientResponse:
     return ClientResponse(**client.model_dump(), email=email)
 
 
+async def read_client_profile(context: Context, client: Client, email: str) -> ClientResponse:
+    await record_audit_event(
+        context, actor_id=client.id, action=AuditAction.READ, resource_type="profile", resource_id=client.id
+    )
+    return build_client_response(client, email)
+
+
 async def update_profile(context: Context, profile: Practitioner | Client, update: ProfileUpdate) -> None:
     changes = update.model_dump(by_alias=False, exclude_none=True)
     if isinstance(update, PractitionerUpdate) and "availability_note" in update.model_fields_set:

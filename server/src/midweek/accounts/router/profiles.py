@@ -2,7 +2,12 @@ from fastapi import APIRouter, Depends
 
 from midweek.accounts.auth_sessions import set_push_token
 from midweek.accounts.dependencies import CurrentAccount, CurrentClient, CurrentPractitioner, get_current_practitioner
-from midweek.accounts.profiles import build_client_response, build_practitioner_response, update_profile
+from midweek.accounts.profiles import (
+    build_client_response,
+    build_practitioner_response,
+    read_client_profile,
+    update_profile,
+)
 from midweek.accounts.schemas import (
     ClientResponse,
     PractitionerResponse,
@@ -37,8 +42,8 @@ async def register_push_token(context: RequestContext, account: CurrentAccount, 
 
 
 @router.get("/companion/me")
-async def get_client_profile(account: CurrentAccount, client: CurrentClient) -> ClientResponse:
-    return build_client_response(client, account.email)
+async def get_client_profile(context: RequestContext, account: CurrentAccount, client: CurrentClient) -> ClientResponse:
+    return await read_client_profile(context, client, account.email)
 
 
 @router.patch("/companion/me")

@@ -12,6 +12,8 @@ from tests.support.messaging import POLL_INTERVAL_SECONDS, WAIT_TIMEOUT_SECONDS,
 
 HOST = "127.0.0.1"
 SOCKETIO_CHANNEL = "socketio"
+# Importing the server takes several seconds of CPU time, and many times that on a loaded machine.
+START_TIMEOUT_SECONDS = 120
 
 
 def find_free_port():
@@ -32,7 +34,7 @@ class ListeningProcess:
         self._process = await asyncio.create_subprocess_exec(
             *self._command, env=self._environment, stdout=subprocess.DEVNULL
         )
-        await wait_until(self._is_listening)
+        await wait_until(self._is_listening, START_TIMEOUT_SECONDS)
 
     async def kill(self):
         if self._process and self._process.returncode is None:

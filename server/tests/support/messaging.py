@@ -22,8 +22,8 @@ JPEG_CONTENT = b"\xff\xd8\xff\xe0\x00\x10JFIF\x00\x01\xff\xd9"
 PNG_CONTENT = b"\x89PNG\r\n\x1a\n\x00\x00\x00\rIHDR"
 
 
-async def wait_until(is_satisfied):
-    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
+async def wait_until(is_satisfied, timeout_seconds=WAIT_TIMEOUT_SECONDS):
+    async with asyncio.timeout(timeout_seconds):
         while not is_satisfied():  # noqa: ASYNC110 (the condition is state of another task or process)
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
 

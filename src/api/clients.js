@@ -12,6 +12,11 @@ export function getClientsQueryOptions(apiClient) {
   };
 }
 
+/** @returns {ClientSummary | undefined} */
+export function getCachedClient(queryClient, linkId) {
+  return queryClient.getQueryData(queryKeys.clients)?.find((client) => client.linkId === linkId);
+}
+
 /** @returns {import('@tanstack/react-query').UseQueryResult<ClientSummary[]>} The active clients in triage order. */
 export function useClients() {
   return useQuery(getClientsQueryOptions(useApiClient()));

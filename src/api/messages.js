@@ -1,6 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useApiClient } from '@/api/api-client-context';
+import { getCachedClient } from '@/api/clients';
 import { queryKeys } from '@/api/query-keys';
 import { getLastContiguousSequence, mergeMessages } from '@/chat/thread';
 import { patchQuery } from '@/sync/patch-query';
@@ -26,16 +28,32 @@ async function fetchLatestMessages(apiClient, channelId, cachedThread) {
   return [...missedMessages, ...newestPage];
 }
 
-/** The link's thread: its newest messages, and the older ones that `useLoadOlderMessages` adds. */
-export function useThread({ linkId, channelId }) {
-  const apiClient = useApiClient();
-  return useQuery({
+function getThreadQueryOptions(apiClient, { linkId, channelId }) {
+  return {
     queryKey: queryKeys.messages(linkId),
     queryFn: ({ client, queryKey }) => fetchLatestMessages(apiClient, channelId, client.getQueryData(queryKey) ?? []),
     // Merging at the moment of the write keeps older pages, and messages that arrived during the fetch.
     structuralSharing: (thread, messages) => mergeMessages(thread ?? [], messages),
     meta: { trimForStorage: (thread) => thread.slice(-PAGE_SIZE) },
-  });
+  };
+}
+
+/** The link's thread: its newest messages, and the older ones that `useLoadOlderMessages` adds. */
+export function useThread(channel) {
+  return useQuery(getThreadQueryOptions(useApiClient(), channel));
+}
+
+/** Loads the thread in parallel with its link, by taking the channel id from the client list. */
+export function usePrefetchThread(linkId) {
+  const apiClient = useApiClient();
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    const client = getCachedClient(queryClient, linkId);
+    if (client) {
+      queryClient.prefetchQuery(getThreadQueryOptions(apiClient, { linkId, channelId: client.chatChannelId }));
+    }
+  }, [apiClient, linkId, queryClient]);
 }
 
 /** `mutate` takes the oldest loaded sequence. */

@@ -5,6 +5,7 @@ import { ApiClientContext } from '@/api/api-client-context';
 import { AuthContext } from '@/auth/auth-context';
 import { MainApp } from '@/auth/main-app';
 import { SetupGate } from '@/auth/setup-gate';
+import { DateFormatterProvider } from '@/components/date-formatter-provider';
 import { LockGate } from '@/security/lock-gate';
 
 export function SignedInApp({ account: { authSession, queryClient, store } }) {
@@ -13,11 +14,13 @@ export function SignedInApp({ account: { authSession, queryClient, store } }) {
       <ApiClientContext value={authSession.apiClient}>
         <StoreProvider store={store}>
           <QueryClientProvider client={queryClient}>
-            <LockGate>
-              <SetupGate>
-                <MainApp />
-              </SetupGate>
-            </LockGate>
+            <DateFormatterProvider>
+              <LockGate>
+                <SetupGate>
+                  <MainApp />
+                </SetupGate>
+              </LockGate>
+            </DateFormatterProvider>
           </QueryClientProvider>
         </StoreProvider>
       </ApiClientContext>

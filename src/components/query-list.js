@@ -81,7 +81,7 @@ export function QueryList({
       refreshControl={<QueryRefreshControl refetch={query.refetch} />}
       renderItem={renderRow}
       style={styles.list}
-      windowSize={7}
+      windowSize={5}
       onEndReached={handleEndReached}
     />
   );

@@ -1,3 +1,5 @@
+import { getCachedClient } from '@/api/clients';
+import { invalidateClientLists, isArchivedOnThisDevice } from '@/api/links';
 import { queryKeys } from '@/api/query-keys';
 import { applyReadReceipt, hasGap, mergeMessages, removeAttachment } from '@/chat/thread';
 import { patchQuery } from '@/sync/patch-query';
@@ -20,8 +22,7 @@ export function createCacheUpdates(queryClient, accountId) {
   }
 
   function updateUnreadCount(linkId, getCount, clientChanges) {
-    const findClient = () => queryClient.getQueryData(queryKeys.clients)?.find((client) => client.linkId === linkId);
-    const hasUnreadMessages = () => findClient()?.unreadMessageCount > 0;
+    const hasUnreadMessages = () => getCachedClient(queryClient, linkId)?.unreadMessageCount > 0;
     const withNewCount = (record) => ({ ...record, unreadMessageCount: getCount(record.unreadMessageCount) });
     const hadUnreadMessages = hasUnreadMessages();
 
@@ -111,7 +112,11 @@ export function createCacheUpdates(queryClient, accountId) {
     },
 
     handleLinkChange({ linkId }) {
-      invalidateQueries(queryKeys.clients, queryKeys.invitations, queryKeys.archivedLinks, queryKeys.link(linkId));
+      invalidateClientLists(queryClient);
+      // Fetching an archived link would put a refused request in the practitioner's access log.
+      if (!isArchivedOnThisDevice(queryClient, linkId)) {
+        invalidateQueries(queryKeys.link(linkId), queryKeys.overviews(linkId));
+      }
     },
 
     handleItemSent({ kind }, record) {

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { queryKeys } from '@/api/query-keys';
+import { getCachedClient } from '@/api/clients';
 import { getFailureReason } from '@/sync/failure-reason';
 import { useSnackbar } from '@/toast/use-snackbar';
 
@@ -12,7 +12,7 @@ export function useReportFailedItem() {
   const queryClient = useQueryClient();
 
   return function reportFailedItem({ kind, linkId, payload }, error) {
-    const client = queryClient.getQueryData(queryKeys.clients)?.find((item) => item.linkId === linkId);
+    const client = getCachedClient(queryClient, linkId);
     showMessage(
       t(`messages.outbox.failed.${kind}`, {
         name: client?.displayName ?? t('messages.outbox.unknownClient'),

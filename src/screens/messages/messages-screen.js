@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { useLink } from '@/api/links';
+import { usePrefetchThread } from '@/api/messages';
 import { usePractitioner } from '@/api/practitioner';
 import { useReplyQuote } from '@/chat/use-reply-quote';
 import { ChannelStatus } from '@/components/messages/channel-status';
@@ -22,6 +23,7 @@ export function MessagesScreen() {
   const inputRef = useRef(null);
   const link = linkQuery.data;
 
+  usePrefetchThread(linkId);
   useReplyQuote(linkId, inputRef);
 
   if (!link) {

@@ -124,6 +124,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("practitioner_id", "idempotency_key", name="uq_assignment_idempotency_key"),
     )
+    op.create_index(
+        "ix_assignment_cutoff",
+        "assignment",
+        ["link_id", "cutoff_date"],
+        postgresql_where=sa.text("cutoff_date IS NOT NULL"),
+    )
     op.create_index("ix_assignment_last_sent", "assignment", ["practitioner_id", "template_id", "created_at"])
     op.create_index("ix_assignment_link_status", "assignment", ["link_id", "status"])
     op.create_table(
@@ -157,7 +163,11 @@ def upgrade() -> None:
         postgresql_where=sa.text("excerpt IS NOT NULL"),
     )
     op.create_index(
-        "ix_response_scored", "response", ["link_id", "entry_date"], postgresql_where=sa.text("measure IS NOT NULL")
+        "ix_response_scored",
+        "response",
+        ["link_id", "measure", "entry_date", "created_at"],
+        postgresql_include=["id", "score_total"],
+        postgresql_where=sa.text("measure IS NOT NULL"),
     )
     op.create_index("ix_response_submitted", "response", ["link_id", "submitted_at", "id"])
     op.create_index("ix_response_unseen", "response", ["link_id"], postgresql_where=sa.text("NOT seen_by_practitioner"))
@@ -181,6 +191,14 @@ def upgrade() -> None:
     )
     op.create_index("ix_help_request_response_id", "help_request", ["response_id"])
     op.create_table(
+        "response_counter",
+        sa.Column("link_id", sa.Uuid(), nullable=False),
+        sa.Column("last_session_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("response_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["link_id"], ["client_link.id"]),
+        sa.PrimaryKeyConstraint("link_id"),
+    )
+    op.create_table(
         "response_revision",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("response_id", sa.Uuid(), nullable=False),
@@ -195,6 +213,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("response_revision")
+    op.drop_table("response_counter")
     op.drop_table("help_request")
     op.drop_table("response")
     op.drop_table("assignment")

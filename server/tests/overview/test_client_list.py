@@ -91,6 +91,26 @@ async def test_responses_count_from_the_last_session(link, clock):
     assert (await link.get_summary())["responseCountSinceLastSession"] == 1
 
 
+async def test_response_count_restarts_when_a_session_has_passed(link, clock):
+    await link.update(nextSessionAt="2027-01-13T14:00:00-05:00")
+    await link.check_in()
+
+    clock.advance_time(days=1)
+
+    assert (await link.get_summary())["responseCountSinceLastSession"] == 0
+
+
+async def test_response_after_a_session_counts_once_its_day_has_ended(link, clock):
+    await link.update(nextSessionAt="2027-01-13T14:00:00-05:00")
+    await link.check_in()
+    clock.advance_time(hours=6)
+    await link.check_in()
+
+    clock.advance_time(days=1)
+
+    assert (await link.get_summary())["responseCountSinceLastSession"] == 1
+
+
 async def test_last_activity_is_the_later_of_a_response_and_a_message(link, runtime, clock):
     await link.check_in()
     clock.advance_time(hours=1)

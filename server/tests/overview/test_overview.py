@@ -146,6 +146,19 @@ async def test_single_score_has_no_change(link):
     assert (measure["change"], measure["reliableChange"]) == (None, None)
 
 
+async def test_long_measure_history_has_its_first_score_and_the_last_25(link, clock):
+    for total in range(21, -1, -1):
+        await link.answer_measure("GAD-7", total)
+        clock.advance_time(minutes=1)
+    for total in range(1, 7):
+        await link.answer_measure("GAD-7", total)
+        clock.advance_time(minutes=1)
+
+    (measure,) = (await link.get_overview())["measures"]
+
+    assert [point["total"] for point in measure["points"]] == [21, *range(18, -1, -1), 1, 2, 3, 4, 5, 6]
+
+
 async def test_measure_bands_cover_its_range(link):
     await link.answer_measure("GAD-7", 12)
 

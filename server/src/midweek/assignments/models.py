@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Dialect, ForeignKeyConstraint, Index, TypeDecorator, UniqueConstraint
+from sqlalchemy import Dialect, ForeignKeyConstraint, Index, TypeDecorator, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import DATEMULTIRANGE, Range
 from sqlmodel import Field, SQLModel
 
@@ -46,6 +46,7 @@ class Assignment(SQLModel, table=True):
         ),
         UniqueConstraint("practitioner_id", "idempotency_key", name="uq_assignment_idempotency_key"),
         Index("ix_assignment_link_status", "link_id", "status"),
+        Index("ix_assignment_cutoff", "link_id", "cutoff_date", postgresql_where=text("cutoff_date IS NOT NULL")),
         Index("ix_assignment_last_sent", "practitioner_id", "template_id", "created_at"),
     )
 

@@ -5,7 +5,7 @@ from datetime import date, datetime
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Date, DateTime, ScalarSelect, Select, Uuid, bindparam, case, column, func, true
+from sqlalchemy import ARRAY, Date, DateTime, ScalarSelect, Select, Uuid, bindparam, column, func, true
 from sqlmodel import col, select
 
 from midweek.assignments.models import Assignment, AssignmentStatus
@@ -16,6 +16,7 @@ from midweek.links.access import AuthorizedLink
 from midweek.links.sessions import SessionSchedule
 from midweek.messages.models import Channel
 from midweek.overview.window import WINDOW_DAY_COUNT
+from midweek.responses.counter import select_response_count
 from midweek.responses.help_requests import IS_OPEN, IS_SELF_HARM
 from midweek.responses.models import HelpRequest, Response
 
@@ -60,17 +61,6 @@ def _select_mood_values(*, days_ago: int) -> ScalarSelect[Any]:
     )
 
 
-_RESPONSE_COUNT_SINCE_LAST_SESSION = case(
-    (
-        _LINKS.c.last_session_at.is_(None),
-        select(func.coalesce(func.sum(Assignment.response_count), 0))
-        .where(col(Assignment.link_id) == _LINKS.c.id)
-        .scalar_subquery(),
-    ),
-    else_=select(func.count())
-    .where(_IS_LINK_RESPONSE, col(Response.created_at) >= _LINKS.c.last_session_at)
-    .scalar_subquery(),
-)
 _OPEN_HELP_REQUESTS = (
     select(
         func.count().label("request_count"),
@@ -84,7 +74,7 @@ _ACTIVITY: Select[*tuple[Any, ...]] = (
     Select(
         _LINKS.c.id,
         select(func.max(Response.submitted_at)).where(_IS_LINK_RESPONSE).scalar_subquery(),
-        _RESPONSE_COUNT_SINCE_LAST_SESSION,
+        select_response_count(_LINKS.c.id, _LINKS.c.last_session_at),
         func.array(_select_mood_values(days_ago=0)),
         func.array(_select_mood_values(days_ago=WINDOW_DAY_COUNT)),
         *_OPEN_HELP_REQUESTS.c,

@@ -102,5 +102,7 @@ def _count_days_without_check_in(
 
 def _get_collation_key(name: str) -> str:
     """Return `name` without case and accents."""
+    if name.isascii():
+        return name.casefold()
     characters = unicodedata.normalize("NFKD", name.casefold())
     return "".join(character for character in characters if not unicodedata.combining(character))

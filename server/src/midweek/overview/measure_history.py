@@ -3,9 +3,11 @@
 from collections.abc import Sequence
 from datetime import date
 from itertools import pairwise
+from typing import Any
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import Select, bindparam, select, union
+from sqlmodel import col
 
 from midweek.core.context import Context
 from midweek.links.access import AuthorizedLink
@@ -16,29 +18,42 @@ from midweek.templates.measures import SCORING_RULES, Measure, ScoringRules
 RECENT_POINT_COUNT = 25
 
 
+def _select_scores(measure: Measure) -> Select[*tuple[Any, ...]]:
+    return select(
+        col(Response.measure),
+        col(Response.id),
+        col(Response.entry_date),
+        col(Response.score_total),
+        col(Response.created_at),
+    ).where(col(Response.link_id) == bindparam("link_id"), col(Response.measure) == measure)
+
+
+_OLDEST_FIRST = (col(Response.entry_date), col(Response.created_at))
+_NEWEST_FIRST = tuple(column.desc() for column in _OLDEST_FIRST)
+_FIRST_AND_RECENT_SCORES = union(
+    *(_select_scores(measure).order_by(*_OLDEST_FIRST).limit(1) for measure in Measure),
+    *(_select_scores(measure).order_by(*_NEWEST_FIRST).limit(RECENT_POINT_COUNT) for measure in Measure),
+).order_by("entry_date", "created_at")
+
+
 async def list_measure_histories(context: Context, link: AuthorizedLink) -> list[MeasureHistory]:
-    result = await context.db_session.exec(
-        select(col(Response.measure), col(Response.id), col(Response.entry_date), col(Response.score_total))
-        .where(Response.link_id == link.id, col(Response.measure).is_not(None))
-        .order_by(col(Response.entry_date), col(Response.created_at))
-    )
+    connection = await context.db_session.connection()
+    result = await connection.execute(_FIRST_AND_RECENT_SCORES, {"link_id": link.id})
     scores_by_measure: dict[Measure, list[tuple[UUID, date, int]]] = {measure: [] for measure in Measure}
-    for measure, response_id, entry_date, total in result:
-        if measure is not None and total is not None:
-            scores_by_measure[measure].append((response_id, entry_date, total))
+    for measure, response_id, entry_date, total, _ in result:
+        scores_by_measure[measure].append((response_id, entry_date, total))
     return [_build_history(measure, scores) for measure, scores in scores_by_measure.items() if scores]
 
 
 def _build_history(measure: Measure, scores: Sequence[tuple[UUID, date, int]]) -> MeasureHistory:
     rules = SCORING_RULES[measure]
-    baseline_score, *later_scores = scores
     points = [
         MeasurePoint(
             response_id=response_id, date=entry_date, total=total, severity_band=rules.get_severity_band(total)
         )
-        for response_id, entry_date, total in [baseline_score, *later_scores[-RECENT_POINT_COUNT:]]
+        for response_id, entry_date, total in scores
     ]
-    change = points[-1].total - points[0].total if later_scores else None
+    change = points[-1].total - points[0].total if len(points) > 1 else None
     return MeasureHistory(
         measure=measure,
         title=rules.title,

@@ -27,7 +27,15 @@ class Response(SQLModel, table=True):
         Index("ix_response_created", "link_id", "created_at"),
         Index("ix_response_entry_date", "link_id", "entry_date", postgresql_include=["mood_value"]),
         Index("ix_response_excerpt", "link_id", "submitted_at", "id", postgresql_where=text("excerpt IS NOT NULL")),
-        Index("ix_response_scored", "link_id", "entry_date", postgresql_where=text("measure IS NOT NULL")),
+        Index(
+            "ix_response_scored",
+            "link_id",
+            "measure",
+            "entry_date",
+            "created_at",
+            postgresql_include=["id", "score_total"],
+            postgresql_where=text("measure IS NOT NULL"),
+        ),
         Index("ix_response_unseen", "link_id", postgresql_where=text("NOT seen_by_practitioner")),
     )
 
@@ -48,6 +56,17 @@ class Response(SQLModel, table=True):
     submitted_at: datetime
     """Of the latest submission; `created_at` is that of the first."""
     created_at: datetime
+
+
+class ResponseCounter(SQLModel, table=True):
+    """The number of a link's responses created since `last_session_at`, or ever if that is None."""
+
+    __tablename__ = "response_counter"
+
+    link_id: UUID = Field(primary_key=True, foreign_key="client_link.id")
+    last_session_at: datetime | None
+    """As of the latest new response."""
+    response_count: int
 
 
 class ResponseRevision(SQLModel, table=True):

@@ -15,6 +15,7 @@ from midweek.links.access import AuthorizedLink, record_link_access
 from midweek.notifications.models import NotificationKind
 from midweek.notifications.service import create_notification
 from midweek.responses.answers import build_excerpt, find_answer, validate_answers
+from midweek.responses.counter import update_response_counter
 from midweek.responses.help_requests import open_help_requests
 from midweek.responses.models import Answers, Response, ResponseRevision
 from midweek.responses.schemas import CompanionResponse
@@ -58,6 +59,7 @@ async def submit_response(
         )
         record_answered_slot(assignment)
         await _save_submission(context, link, response, version, previous_answers=None)
+        await update_response_counter(context, link)
     elif response.answers != answers:
         revision = ResponseRevision(
             response_id=response.id,

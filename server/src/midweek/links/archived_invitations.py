@@ -2,9 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, or_
 from sqlalchemy.orm import aliased
-from sqlmodel import col
+from sqlmodel import col, select
 
 from midweek.accounts.models import Account, Role
 from midweek.invitations.models import Invitation, InvitationStatus
@@ -14,8 +14,11 @@ from midweek.links.models import ClientLink, LinkStatus
 def is_archived_invitation(practitioner_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     """Match, inside an EXISTS, an invitation of the practitioner that ended before its client was archived."""
     link, client_account = aliased(ClientLink), aliased(Account)
-    is_to_client = and_(
-        col(Invitation.from_role) == Role.PRACTITIONER, col(Invitation.invitee_email) == client_account.email
+    invitee_id = (
+        select(client_account.id)
+        .where(col(client_account.email) == Invitation.invitee_email, col(client_account.role) == Role.CLIENT)
+        .correlate(Invitation)
+        .scalar_subquery()
     )
     has_ended_before_archiving = and_(
         col(Invitation.created_at) < link.archived_at,
@@ -24,7 +27,6 @@ def is_archived_invitation(practitioner_id: UUID | SQLColumnExpression[UUID]) ->
     return and_(
         col(link.practitioner_id) == practitioner_id,
         col(link.status) == LinkStatus.ARCHIVED,
-        col(client_account.id) == link.client_id,
-        or_(col(Invitation.client_id) == link.client_id, is_to_client),
+        col(link.client_id) == func.coalesce(Invitation.client_id, invitee_id),
         or_(col(Invitation.link_id) == link.id, has_ended_before_archiving),
     )

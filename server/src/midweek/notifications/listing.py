@@ -13,13 +13,13 @@ from midweek.core.pagination import PageRequest, apply_keyset, build_page
 from midweek.invitations.models import Invitation
 from midweek.links.archived_invitations import is_archived_invitation
 from midweek.links.models import ClientLink, LinkStatus
-from midweek.notifications.models import Notification
+from midweek.notifications.models import Notification, NotificationKind
 from midweek.notifications.schemas import NotificationDetail, NotificationPage
 
 _HAS_ARCHIVED_LINK = exists().where(
     col(ClientLink.id) == Notification.link_id, col(ClientLink.status) == LinkStatus.ARCHIVED
 )
-_HAS_ARCHIVED_INVITATION = exists().where(
+_HAS_ARCHIVED_INVITATION = (col(Notification.kind) == NotificationKind.INVITATION) & exists().where(
     col(Invitation.id) == Notification.ref_id, is_archived_invitation(col(Notification.practitioner_id))
 )
 IS_VISIBLE = ~_HAS_ARCHIVED_LINK & ~_HAS_ARCHIVED_INVITATION

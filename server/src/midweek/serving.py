@@ -1,5 +1,6 @@
 """The production configuration of uvicorn."""
 
+import gc
 import logging
 
 import uvicorn
@@ -39,4 +40,7 @@ def serve_app(app: ASGIApp, settings: Settings, host: str, port: int) -> None:
     """Run until SIGINT or SIGTERM."""
     configure_logging()
     logger.info("starting on %s:%d", host, port)
+    # A full garbage collection stops the event loop, and would otherwise traverse every imported module and schema.
+    gc.collect()
+    gc.freeze()
     uvicorn.Server(build_server_config(app, settings, host, port)).run()

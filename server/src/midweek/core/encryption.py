@@ -8,6 +8,7 @@ from typing import Any
 from weakref import WeakKeyDictionary
 
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
+from pydantic_core import from_json
 from sqlalchemy import Dialect, LargeBinary, TypeDecorator
 
 KEY_ID_BYTES = 4
@@ -81,4 +82,4 @@ class EncryptedJson(TypeDecorator[Any]):
         return None if value is None else _keyrings[dialect].encrypt(json.dumps(value).encode())
 
     def process_result_value(self, value: bytes | None, dialect: Dialect) -> object:
-        return None if value is None else json.loads(_keyrings[dialect].decrypt(value))
+        return None if value is None else from_json(_keyrings[dialect].decrypt(value))

@@ -25,5 +25,5 @@ export function ActionSheet({ title, actions, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 0, paddingHorizontal: 0 },
+  content: { gap: 0, paddingBottom: 0, paddingHorizontal: 0 },
 });

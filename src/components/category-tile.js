@@ -9,6 +9,8 @@ const TILES_BY_CATEGORY = {
   other: { icon: 'compass-outline', tone: 'neutral' },
 };
 
-export function CategoryTile({ category, size }) {
-  return <IconTile size={size} {...TILES_BY_CATEGORY[category]} />;
+const MEASURE_TILE = { icon: 'chart-line', tone: 'primary' };
+
+export function CategoryTile({ category, isMeasure = false, size }) {
+  return <IconTile size={size} {...(isMeasure ? MEASURE_TILE : TILES_BY_CATEGORY[category])} />;
 }

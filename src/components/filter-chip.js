@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/text';
 import { createStyleHook } from '@/theme/create-style-hook';
-import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
 
 export function FilterChip({ label, isSelected, role = 'radio', style, onPress }) {
   const styles = useStyles();
@@ -24,7 +24,12 @@ export function FilterChip({ label, isSelected, role = 'radio', style, onPress }
 }
 
 const useStyles = createStyleHook((colors) => ({
-  target: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  target: {
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.xs,
+  },
   pressed: { opacity: 0.6 },
   chip: {
     backgroundColor: colors.surface,

@@ -19,7 +19,9 @@ export function Header({ title, onBack, action, children }) {
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <View style={styles.row}>
-        {onBack ? <IconButton color="onHeader" icon="chevron-left" label={t('common.back')} onPress={onBack} /> : null}
+        {onBack ? (
+          <IconButton color="onHeader" icon="chevron-left" iconSize={30} label={t('common.back')} onPress={onBack} />
+        ) : null}
         <View style={[styles.content, !onBack && styles.rootContent]}>
           {children ?? (
             <Text
@@ -42,7 +44,7 @@ export function Header({ title, onBack, action, children }) {
 const useStyles = createStyleHook((colors) => ({
   header: { backgroundColor: colors.header },
   row: { alignItems: 'center', flexDirection: 'row', minHeight: 56, paddingHorizontal: SPACING.xs },
-  content: { flex: 1 },
+  content: { flex: 1, paddingVertical: SPACING.xs },
   rootContent: { paddingLeft: SPACING.md },
   action: { width: MIN_TOUCH_SIZE },
 }));

@@ -4,7 +4,15 @@ import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/tokens';
 
-export function IconButton({ icon, label, color = 'secondaryText', isDisabled = false, style, onPress }) {
+export function IconButton({
+  icon,
+  label,
+  color = 'secondaryText',
+  iconSize = 24,
+  isDisabled = false,
+  style,
+  onPress,
+}) {
   return (
     <Touchable
       aria-label={label}
@@ -12,7 +20,7 @@ export function IconButton({ icon, label, color = 'secondaryText', isDisabled = 
       style={[styles.button, isDisabled && styles.disabled, style]}
       onPress={onPress}
     >
-      <Icon color={color} name={icon} size={24} />
+      <Icon color={color} name={icon} size={iconSize} />
     </Touchable>
   );
 }

@@ -1,10 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
+import { DetailsText } from '@/components/details-text';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { SPACING } from '@/theme/tokens';
 import { joinPhrases } from '@/utils/text';
+
+// Below this width, relative to the text size, a `leading` tile would make words break.
+const MIN_WINDOW_WIDTH_WITH_TILE = 260;
 
 /**
  * `trailing` is display-only and part of the row's touch target. `accessory` is a control of its own beside that target,
@@ -23,6 +28,7 @@ export function ListRow({
   onPress,
   ...rowProps
 }) {
+  const tile = useIsNarrowWindow(MIN_WINDOW_WIDTH_WITH_TILE) ? null : leading;
   const Container = onPress ? Touchable : View;
 
   return (
@@ -34,12 +40,12 @@ export function ListRow({
         onPress={onPress}
         {...rowProps}
       >
-        {icon ? <Icon color={titleColor} name={icon} /> : leading}
+        {icon ? <Icon color={titleColor} name={icon} /> : tile}
         <View style={styles.text}>
           <Text color={titleColor} variant={titleVariant}>
             {title}
           </Text>
-          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+          {subtitle ? <DetailsText>{subtitle}</DetailsText> : null}
         </View>
         {trailing}
         {hasChevron ? <Icon name="chevron-right" /> : null}

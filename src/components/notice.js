@@ -6,8 +6,17 @@ import { Text } from '@/components/text';
 import { RADIUS, SPACING } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
-/** A tinted inline message. `action` is `{ label, onPress }`. */
-export function Notice({ tone = 'primary', icon = 'information-outline', title, message, action, role, style }) {
+/** A tinted inline message. `action` is `{ label, onPress }`, and is below the message unless `isActionInline`. */
+export function Notice({
+  tone = 'primary',
+  icon = 'information-outline',
+  title,
+  message,
+  action,
+  isActionInline = false,
+  role,
+  style,
+}) {
   const colors = useColors();
 
   return (
@@ -22,8 +31,9 @@ export function Notice({ tone = 'primary', icon = 'information-outline', title, 
         <Text color={title ? 'text' : tone} variant="note">
           {message}
         </Text>
-        {action ? <Button isCompact style={styles.action} variant="text" {...action} /> : null}
+        {action && !isActionInline ? <Button isCompact style={styles.action} variant="text" {...action} /> : null}
       </View>
+      {action && isActionInline ? <Button isCompact style={styles.inlineAction} variant="text" {...action} /> : null}
     </View>
   );
 }
@@ -38,5 +48,6 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: 2 },
   title: { fontWeight: '700' },
+  inlineAction: { alignSelf: 'center', margin: -SPACING.md },
   action: { alignSelf: 'flex-start', marginBottom: -SPACING.md, marginLeft: -SPACING.md, marginTop: -SPACING.sm },
 });

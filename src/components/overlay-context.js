@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** A function that registers an open overlay and returns the function that unregisters it. */
+/** `{ topOverlayId, registerOverlay }`. `registerOverlay(id)` returns the function that unregisters the overlay. */
 export const OverlayContext = createContext(null);

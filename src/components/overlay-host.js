@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OverlayContext } from '@/components/overlay-context';
@@ -10,19 +10,21 @@ import { SnackbarHost } from '@/toast/snackbar-host';
  * `isMuted` stops the snackbar's announcements, which can name a client.
  */
 export function OverlayHost({ isMuted = false, children }) {
-  const [overlayCount, setOverlayCount] = useState(0);
+  const [overlayIds, setOverlayIds] = useState([]);
+  const topOverlayId = overlayIds.at(-1);
 
-  const registerOverlay = useCallback(() => {
-    setOverlayCount((count) => count + 1);
+  const registerOverlay = useCallback((overlayId) => {
+    setOverlayIds((ids) => [...ids, overlayId]);
 
-    return () => setOverlayCount((count) => count - 1);
+    return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
   }, []);
+  const overlays = useMemo(() => ({ topOverlayId, registerOverlay }), [registerOverlay, topOverlayId]);
 
   return (
-    <OverlayContext value={registerOverlay}>
+    <OverlayContext value={overlays}>
       <SnackbarHost isMuted={isMuted}>
         <ConfirmHost>
-          <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.content}>
+          <View aria-hidden={overlayIds.length > 0} collapsable={false} style={styles.content}>
             {children}
           </View>
         </ConfirmHost>

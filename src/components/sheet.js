@@ -1,7 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Animated, Easing, PanResponder, ScrollView, View } from 'react-native';
 
+import { IconButton } from '@/components/icon-button';
 import { Overlay } from '@/components/overlay';
+import { OverlayHeading } from '@/components/overlay-heading';
 import { Text } from '@/components/text';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { createStyleHook } from '@/theme/create-style-hook';
@@ -27,6 +30,7 @@ export function Sheet({ onDismiss, ...panelProps }) {
 }
 
 function SheetPanel({ title, header, footer, isScrollable = true, contentStyle, onDismiss, children }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const isMotionReduced = useIsMotionReduced();
@@ -57,11 +61,16 @@ function SheetPanel({ title, header, footer, isScrollable = true, contentStyle, 
     >
       <View style={styles.header} {...panHandlers}>
         <View style={styles.handle} />
-        {header ?? (
-          <Text numberOfLines={2} role="heading" variant="heading">
-            {title}
-          </Text>
-        )}
+        <View style={styles.titleRow}>
+          <OverlayHeading style={styles.title}>
+            {header ?? (
+              <Text numberOfLines={2} role="heading" variant="heading">
+                {title}
+              </Text>
+            )}
+          </OverlayHeading>
+          <IconButton icon="close" label={t('common.close')} style={styles.closeButton} onPress={onDismiss} />
+        </View>
       </View>
       {isScrollable ? (
         <ScrollView contentContainerStyle={[styles.content, contentStyle]} keyboardShouldPersistTaps="handled">
@@ -85,14 +94,17 @@ function slideIntoView(offset) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
+  wrapper: { justifyContent: 'flex-end' },
   panel: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     flexShrink: 1,
   },
-  header: { gap: SPACING.lg, paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  header: { gap: SPACING.sm, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  titleRow: { flexDirection: 'row' },
+  title: { flex: 1, justifyContent: 'center', paddingVertical: SPACING.xs },
+  closeButton: { marginRight: -SPACING.md },
   handle: {
     alignSelf: 'center',
     backgroundColor: colors.controlBorder,
@@ -101,7 +113,13 @@ const useStyles = createStyleHook((colors) => ({
     opacity: 0.5,
     width: 40,
   },
-  content: { gap: SPACING.md, paddingBottom: SPACING.xs, paddingHorizontal: SPACING.lg },
+  content: { gap: SPACING.md, paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg },
   shrink: { flexShrink: 1 },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  footer: {
+    borderTopColor: colors.cardBorder,
+    borderTopWidth: 1,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+  },
 }));

@@ -51,7 +51,7 @@ const useStyles = createStyleHook((colors) => ({
     flexDirection: 'row',
     overflow: 'hidden',
   },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   target: {
     alignItems: 'center',
     flex: 1,

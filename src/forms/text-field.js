@@ -3,12 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Input } from '@/components/input';
+import { SPACING, TYPOGRAPHY } from '@/theme/tokens';
 import { countCodePoints } from '@/utils/text';
 
 import { FieldFrame } from './field-frame';
 
+const LINE_HEIGHT = TYPOGRAPHY.body.lineHeight;
+
 /** `characterLimit` shows a counter. It does not truncate: the schema reports excess text, so a paste loses nothing. */
-export function TextField({ control, name, label, hint, characterLimit, multiline = false, ...inputProps }) {
+export function TextField({
+  control,
+  name,
+  label,
+  hint,
+  characterLimit,
+  multiline = false,
+  minLineCount = 3,
+  ...inputProps
+}) {
   const { t } = useTranslation();
   const {
     field: { ref, value = '', onBlur, onChange },
@@ -23,7 +35,7 @@ export function TextField({ control, name, label, hint, characterLimit, multilin
         aria-label={label}
         isInvalid={!!error}
         multiline={multiline}
-        style={multiline ? styles.multiline : null}
+        style={multiline ? [styles.multiline, { minHeight: minLineCount * LINE_HEIGHT + 2 * SPACING.md }] : null}
         value={value}
         onBlur={onBlur}
         onChangeText={onChange}
@@ -34,5 +46,5 @@ export function TextField({ control, name, label, hint, characterLimit, multilin
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 96, verticalAlign: 'top' },
+  multiline: { lineHeight: LINE_HEIGHT, verticalAlign: 'top' },
 });

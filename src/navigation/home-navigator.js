@@ -31,7 +31,7 @@ export function HomeNavigator() {
       <Tab.Screen
         component={LibraryScreen}
         name={ROUTES.LIBRARY}
-        options={{ title: t('common.tabs.library'), icon: 'book-open-page-variant' }}
+        options={{ title: t('common.tabs.library'), icon: 'book-open-variant' }}
       />
       <Tab.Screen
         component={NotificationsScreen}

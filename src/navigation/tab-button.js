@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CountBadge } from '@/components/count-badge';
 import { Icon } from '@/components/icon';
@@ -7,9 +7,13 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { SPACING } from '@/theme/tokens';
 
+// The narrowest window in which every label fits its tab at the default text size.
+const MIN_WINDOW_WIDTH = 310;
+
 /** One tab of either tab bar. `icon` names a filled icon that has an `-outline` variant. */
 export function TabButton({ label, icon, badgeCount, isSelected, onPress }) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const color = isSelected ? 'primary' : 'secondaryText';
 
   return (
@@ -24,7 +28,13 @@ export function TabButton({ label, icon, badgeCount, isSelected, onPress }) {
         <Icon color={color} name={isSelected ? icon : `${icon}-outline`} size={24} />
         <CountBadge count={badgeCount} style={styles.badge} />
       </View>
-      <Text adjustsFontSizeToFit color={color} maxFontSizeMultiplier={1.4} numberOfLines={1} variant="caption">
+      <Text
+        adjustsFontSizeToFit
+        color={color}
+        maxFontSizeMultiplier={Math.max(1, width / MIN_WINDOW_WIDTH)}
+        numberOfLines={1}
+        variant="caption"
+      >
         {label}
       </Text>
     </Touchable>

@@ -28,7 +28,7 @@ export function LockGate({ children }) {
       <View
         aria-hidden={isLocked}
         collapsable={false}
-        inert={isLocked}
+
         style={styles.fill}
         onClickCapture={reportActivity}
         onKeyDownCapture={reportActivity}

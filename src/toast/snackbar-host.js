@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { RADIUS, SPACING } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 import { getErrorMessage } from '@/utils/error-message';
 
@@ -18,6 +18,7 @@ export function SnackbarHost({ isMuted, children }) {
   const [snackbar, setSnackbar] = useState({ key: 0, isVisible: false, message: '' });
   const { action, isActionDisabled, actionDelayMs } = snackbar;
 
+  // This works on both platforms, so the snackbar turns off its live region, which would repeat it on Android.
   useAnnouncement(snackbar.isVisible && !isMuted ? snackbar.message : null);
 
   useEffect(() => {
@@ -62,10 +63,19 @@ export function SnackbarHost({ isMuted, children }) {
       {children}
       <Snackbar
         key={snackbar.key}
+        accessibilityLiveRegion="none"
         action={
-          action ? { ...action, disabled: isActionDisabled, labelStyle: { color: colors.inversePrimary } } : undefined
+          action
+            ? {
+                ...action,
+                contentStyle: styles.action,
+                disabled: isActionDisabled,
+                labelStyle: { color: colors.inversePrimary },
+              }
+            : undefined
         }
         duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+        elevation={0}
         style={styles.snackbar}
         visible={snackbar.isVisible}
         wrapperStyle={styles.wrapper}
@@ -78,6 +88,7 @@ export function SnackbarHost({ isMuted, children }) {
 }
 
 const styles = StyleSheet.create({
+  action: { minHeight: MIN_TOUCH_SIZE },
   wrapper: { bottom: BOTTOM_BAR_CLEARANCE },
   snackbar: { borderRadius: RADIUS.control, marginHorizontal: SPACING.lg },
 });

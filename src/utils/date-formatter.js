@@ -4,6 +4,7 @@ import { countDaysBetween, DATE_FORMAT, getToday, moment, TIME_FORMAT } from './
 
 const NAMED_DAY_KEYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
 const DAYS_PER_WEEK = 7;
+const MAX_DAY_COUNT_WITHOUT_YEAR = 180;
 
 /** An `instant` is an ISO datetime or epoch milliseconds and is shown in `timeZone`. A `date` is `YYYY-MM-DD`. */
 export function createDateFormatter({ timeZone, uses24HourClock }) {
@@ -18,11 +19,13 @@ export function createDateFormatter({ timeZone, uses24HourClock }) {
   /** `8:00 PM` for `20:00` */
   const formatTimeOfDay = (timeOfDay) => moment.utc(timeOfDay, TIME_FORMAT).format(clockFormat);
 
-  /** `Jan 7`, or `Dec 29, 2026` in another year */
+  /** `Jan 7`, or `Mar 3, 2026` for a date in another year that is not recent or near */
   function formatShortDate(date) {
     const day = moment.utc(date);
+    const today = moment.utc(getToday(timeZone));
+    const isYearImplied = day.isSame(today, 'year') || Math.abs(day.diff(today, 'days')) <= MAX_DAY_COUNT_WITHOUT_YEAR;
 
-    return day.format(day.year() === moment.tz(timeZone).year() ? 'MMM D' : 'MMM D, YYYY');
+    return day.format(isYearImplied ? 'MMM D' : 'MMM D, YYYY');
   }
 
   /** `Today`, `Yesterday`, `Tomorrow` or `Thu, Jan 7` */

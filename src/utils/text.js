@@ -2,6 +2,8 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const APOSTROPHES = /['’]/g;
 // Latin letters that Unicode does not decompose into a base letter and a mark.
 const BASE_LETTERS = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
+const DETAIL_SEPARATOR = ' · ';
+const NO_BREAK_SPACE = '\u00a0';
 const TITLE_PATTERN = /^(dr|mr|mrs|ms|mx|prof)\.?$/i;
 
 export function countCodePoints(text) {
@@ -48,7 +50,15 @@ export function matchesSearch(text, searchText) {
 
 /** Joins the non-empty `parts` of a one-line summary. */
 export function joinDetails(...parts) {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(DETAIL_SEPARATOR);
+}
+
+/** Replaces the spaces in each detail of `summary` that has at most `maxLength` characters with no-break spaces. */
+export function keepDetailsUnbroken(summary, maxLength) {
+  return summary
+    .split(DETAIL_SEPARATOR)
+    .map((detail) => (detail.length <= maxLength ? detail.replaceAll(' ', NO_BREAK_SPACE) : detail))
+    .join(`${NO_BREAK_SPACE}· `);
 }
 
 /** Joins the non-empty `parts` of a label for screen readers. */

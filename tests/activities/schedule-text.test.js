@@ -11,7 +11,7 @@ installClock();
 test.each([
   [{}, 'Every day at 8:00 PM, starting today'],
   [{ timeOfDay: null, endDate: '2027-01-20' }, 'Every day, starting today, until Jan 20'],
-  [{ startDate: '2026-12-29' }, 'Every day at 8:00 PM, since Dec 29, 2026'],
+  [{ startDate: '2026-12-29' }, 'Every day at 8:00 PM, since Dec 29'],
   [{ recurrence: 'weekly', startDate: '2027-01-14' }, 'Every Thursday at 8:00 PM, starting tomorrow'],
   [{ recurrence: 'weekly', intervalWeeks: 2 }, 'Every 2 weeks on Wednesday at 8:00 PM, starting today'],
   [{ recurrence: 'once', endDate: '2027-01-20' }, 'Once, today at 8:00 PM'],

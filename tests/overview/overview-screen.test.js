@@ -162,7 +162,7 @@ test('the mood history reads as a summary of the chosen period', async () => {
     const dailyMoods = buildDailyMoods([5, 2, 9, ...Array(params.dayCount - 4).fill(null), 6]);
     return [200, { startDate: dailyMoods[0].date, endDate: dailyMoods.at(-1).date, averageMood: 5.5, dailyMoods }];
   });
-  await pressButton('30 and 90 days');
+  await pressButton('See history');
 
   await fireEvent.press(screen.getByRole('radio', { name: '90 days' }));
 

@@ -13,7 +13,8 @@ test.each([
   ['2027-01-10T20:00:00Z', 'yesterday'],
   ['2027-01-08T20:00:00Z', 'Friday'],
   ['2027-01-04T20:00:00Z', 'Jan 4'],
-  ['2026-12-29T20:00:00Z', 'Dec 29, 2026'],
+  ['2026-12-29T20:00:00Z', 'Dec 29'],
+  ['2026-03-03T20:00:00Z', 'Mar 3, 2026'],
 ])('the time elapsed since %s reads "%s"', (instant, expectedText) => {
   expect(formatter.formatElapsed(instant)).toBe(expectedText);
 });

@@ -1,4 +1,4 @@
-import { countCodePoints, getFirstName, getInitials, matchesSearch } from '@/utils/text';
+import { countCodePoints, getFirstName, getInitials, keepDetailsUnbroken, matchesSearch } from '@/utils/text';
 
 test.each([
   ['Tomás Ferreira', 'TOMAS'],
@@ -29,4 +29,8 @@ test('a title is not a first name', () => {
 
 test('an emoji counts as one code point', () => {
   expect(countCodePoints('🙂🙂')).toBe(2);
+});
+
+test('a summary can break only after a separator or inside a long detail', () => {
+  expect(keepDetailsUnbroken('From Maya Okafor · 3 KB', 10)).toBe('From Maya Okafor\u00a0· 3\u00a0KB');
 });

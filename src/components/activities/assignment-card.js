@@ -33,6 +33,7 @@ export function AssignmentCard({ assignment, clientFirstName, today }) {
       category={category}
       chip={{ label: t(`activities.statuses.${status}`), ...CHIPS_BY_STATUS[status] }}
       details={describeAssignment(assignment, today, formatter)}
+      isMeasure={!!assignment.measure}
       note={isRunning(assignment) ? note : null}
       title={title}
     >

@@ -21,7 +21,13 @@ export function ProfileFields({ control }) {
         label={t('auth.profile.name')}
         name="displayName"
       />
-      <ChipField control={control} label={t('auth.profile.credential')} name="credential" options={credentialOptions} />
+      <ChipField
+        hasTwoColumns
+        control={control}
+        label={t('auth.profile.credential')}
+        name="credential"
+        options={credentialOptions}
+      />
       <TimeZoneField control={control} name="timeZone" />
     </>
   );

@@ -3,14 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getCachedClient } from '@/api/clients';
 import { useLink } from '@/api/links';
-import { queryKeys } from '@/api/query-keys';
 import { Avatar } from '@/components/avatar';
 import { DetailHeader } from '@/components/detail-header';
 import { Text } from '@/components/text';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { SPACING } from '@/theme/tokens';
-import { countDaysBetween, getToday } from '@/utils/dates';
+import { countDaysBetween } from '@/utils/dates';
 
 import { ClientMenu } from './client-menu';
 
@@ -22,7 +23,7 @@ export function ClientHeader({ linkId }) {
   const { data: link } = useLink(linkId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   // The client list supplies the name while the link loads.
-  const client = link ?? queryClient.getQueryData(queryKeys.clients)?.find((item) => item.linkId === linkId);
+  const client = link ?? getCachedClient(queryClient, linkId);
   const menuAction = {
     icon: 'dots-vertical',
     label: t('clients.menu.open'),
@@ -42,23 +43,24 @@ export function ClientHeader({ linkId }) {
 
 function ClientHeading({ displayName, nextSessionAt }) {
   const { t } = useTranslation();
-  const { timeZone, getDate, formatTime, formatShortDate } = useDateFormatter();
+  const { today, getDate, formatTime, formatShortDate } = useDateFormatter();
+  const isNarrowWindow = useIsNarrowWindow();
 
   function describeNextSession() {
     const date = getDate(nextSessionAt);
-    const key = NEAR_SESSION_KEYS[countDaysBetween(getToday(timeZone), date)] ?? 'clients.header.sessionOn';
+    const key = NEAR_SESSION_KEYS[countDaysBetween(today, date)] ?? 'clients.header.sessionOn';
 
     return t(key, { date: formatShortDate(date), time: formatTime(nextSessionAt) });
   }
 
   return (
     <View style={styles.heading}>
-      <Avatar name={displayName} size={38} />
+      {isNarrowWindow ? null : <Avatar name={displayName} size={38} />}
       <View style={styles.text}>
         <Text color="onHeader" numberOfLines={1} role="heading" variant="title">
           {displayName}
         </Text>
-        <Text color="onHeader" numberOfLines={1} variant="secondary">
+        <Text color="onHeader" maxFontSizeMultiplier={1.2} numberOfLines={2} variant="secondary">
           {nextSessionAt ? describeNextSession() : t('clients.header.noSession')}
         </Text>
       </View>

@@ -54,6 +54,6 @@ export function ClientMenuSheet({ link, onRename, onExport, onArchive, onClose }
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 0, paddingHorizontal: 0 },
+  content: { gap: 0, paddingBottom: 0, paddingHorizontal: 0 },
   error: { marginHorizontal: SPACING.lg },
 });

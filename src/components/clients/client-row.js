@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/avatar';
 import { ChipRow } from '@/components/chip-row';
+import { DetailsText } from '@/components/details-text';
 import { Icon } from '@/components/icon';
 import { TREND_STYLES } from '@/components/overview/trend';
 import { Text } from '@/components/text';
@@ -12,10 +13,11 @@ import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { usePeriodicRender } from '@/hooks/use-periodic-render';
 import { useOutboxItems } from '@/sync/use-outbox';
 import { SPACING } from '@/theme/tokens';
-import { getToday } from '@/utils/dates';
 import { joinDetails, joinPhrases } from '@/utils/text';
 
 import { getClientChips } from './client-chips';
+
+const TREND_ICON_SIZE = 18;
 
 /**
  * Takes the fields of a `ClientSummary` as props, so that `memo` compares values: a refetch that reorders the list
@@ -24,13 +26,13 @@ import { getClientChips } from './client-chips';
 export const ClientRow = memo(function ClientRow({ onOpen, ...client }) {
   const { linkId, displayName, averageMood, moodTrend, nextSessionAt, lastActivityAt } = client;
   const { t } = useTranslation();
-  const { timeZone, getDate, formatTime, formatElapsed } = useDateFormatter();
+  const { today, getDate, formatTime, formatElapsed } = useDateFormatter();
   const hasFailedItem = useOutboxItems({ linkId }).some((item) => item.status === 'failed');
 
   usePeriodicRender();
 
   const chips = getClientChips(client, hasFailedItem);
-  const isSessionToday = !!nextSessionAt && getDate(nextSessionAt) === getToday(timeZone);
+  const isSessionToday = !!nextSessionAt && getDate(nextSessionAt) === today;
   const details = [
     isSessionToday && t('clients.sessionAt', { time: formatTime(nextSessionAt) }),
     lastActivityAt ? t('clients.activeAt', { elapsed: formatElapsed(lastActivityAt) }) : t('clients.noActivity'),
@@ -56,12 +58,18 @@ export const ClientRow = memo(function ClientRow({ onOpen, ...client }) {
             <View style={styles.mood}>
               <Text variant="bodyBold">{mood}</Text>
               {moodTrend ? (
-                <Icon color={TREND_STYLES[moodTrend].color} name={TREND_STYLES[moodTrend].icon} size={18} />
-              ) : null}
+                <Icon
+                  color={TREND_STYLES[moodTrend].color}
+                  name={TREND_STYLES[moodTrend].icon}
+                  size={TREND_ICON_SIZE}
+                />
+              ) : (
+                <View style={styles.trendSpacer} />
+              )}
             </View>
           ) : null}
         </View>
-        <Text variant="secondary">{joinDetails(...details)}</Text>
+        <DetailsText>{joinDetails(...details)}</DetailsText>
         <ChipRow chips={chips} />
       </View>
     </Touchable>
@@ -73,5 +81,6 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: 2 },
   heading: { alignItems: 'flex-start', flexDirection: 'row', gap: SPACING.sm },
   name: { flex: 1 },
+  trendSpacer: { width: TREND_ICON_SIZE },
   mood: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },
 });

@@ -37,7 +37,7 @@ export const EntryRow = memo(function EntryRow({ response, onOpen }) {
 
   return (
     <Touchable aria-label={label} style={styles.row} onPress={() => onOpen(id)}>
-      <CategoryTile category={category} />
+      <CategoryTile category={category} isMeasure={!!score} />
       <View style={styles.content}>
         <View style={styles.heading}>
           <Text style={styles.title} variant={seenByPractitioner ? 'bodyMedium' : 'bodyBold'}>

@@ -6,6 +6,7 @@ import { ButtonRow } from '@/components/button-row';
 import { QrCode } from '@/components/qr-code';
 import { Text } from '@/components/text';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useServices } from '@/services/services-context';
 import { SPACING } from '@/theme/tokens';
 import { useSnackbar } from '@/toast/use-snackbar';
@@ -15,6 +16,7 @@ import { toQrText } from './invitation-code';
 import { InvitationStatusChip } from './invitation-status-chip';
 
 const QR_CODE_SIZE = 188;
+const COMPACT_QR_CODE_SIZE = 132;
 
 /** A sent invitation's code, with the ways to hand it to the client. */
 export function InvitationCard({ invitation }) {
@@ -23,6 +25,7 @@ export function InvitationCard({ invitation }) {
   const { clipboard, share } = useServices();
   const { showMessage } = useSnackbar();
   const { getDate, formatShortDate } = useDateFormatter();
+  const isShortWindow = useIsShortWindow();
   const name = getFirstName(invitation.counterpartName);
 
   function copyCode() {
@@ -46,7 +49,11 @@ export function InvitationCard({ invitation }) {
           {t('invitations.code.message', { name })}
         </Text>
       </View>
-      <QrCode label={t('invitations.code.qrLabel')} size={QR_CODE_SIZE} value={toQrText(code)} />
+      <QrCode
+        label={t('invitations.code.qrLabel')}
+        size={isShortWindow ? COMPACT_QR_CODE_SIZE : QR_CODE_SIZE}
+        value={toQrText(code)}
+      />
       <View accessible aria-label={t('invitations.code.codeLabel', { characters: [...code].join(' ') })} role="img">
         <Text maxFontSizeMultiplier={1.2} style={styles.code} variant="figure">
           {code}

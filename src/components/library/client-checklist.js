@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/avatar';
+import { EmptyState } from '@/components/empty-state';
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { SearchField } from '@/components/search-field';
-import { Text } from '@/components/text';
 import { SPACING } from '@/theme/tokens';
 import { matchesSearch } from '@/utils/text';
 
@@ -48,9 +48,11 @@ export function ClientChecklist({ clients, selectedLinkIds, onToggle }) {
         keyboardShouldPersistTaps="handled"
         keyExtractor={({ linkId }) => linkId}
         ListEmptyComponent={
-          <Text isCentered color="secondaryText" style={styles.noMatch}>
-            {t('library.picker.noMatch')}
-          </Text>
+          <EmptyState
+            icon="account-search-outline"
+            message={t('clients.noMatch.message')}
+            title={t('clients.noMatch.title')}
+          />
         }
         renderItem={renderClient}
         style={styles.list}
@@ -62,5 +64,4 @@ export function ClientChecklist({ clients, selectedLinkIds, onToggle }) {
 
 const styles = StyleSheet.create({
   list: { flex: 1, marginHorizontal: -SPACING.lg, marginTop: SPACING.sm },
-  noMatch: { padding: SPACING.xl },
 });

@@ -38,14 +38,7 @@ export function ClientPickerSheet({ template, action, onConfirm, onDismiss }) {
     <Sheet
       contentStyle={hasClients ? styles.checklist : null}
       footer={hasClients ? confirmButton : null}
-      header={
-        <TemplateHeading
-          category={template.category}
-          subtitle={t('library.picker.hint')}
-          title={template.title}
-          titleLineCount={1}
-        />
-      }
+      header={<TemplateHeading subtitle={t('library.picker.hint')} template={template} titleLineCount={1} />}
       isScrollable={!hasClients}
       title={t('library.picker.title')}
       onDismiss={onDismiss}

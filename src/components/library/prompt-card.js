@@ -47,6 +47,7 @@ export function PromptCard({ control, type, index, promptCount, onMove, onRemove
           control={control}
           hint={type === 'need_help' ? t('library.editor.needHelpHint') : undefined}
           label={t('library.editor.promptLabel', { number })}
+          minLineCount={2}
           name={`prompts.${index}.label`}
         />
         {hasOptions(type) ? (
@@ -56,8 +57,8 @@ export function PromptCard({ control, type, index, promptCount, onMove, onRemove
             control={control}
             hint={t(`library.promptTypes.${type}.optionsHint`)}
             label={t('library.editor.options')}
+            minLineCount={5}
             name={`prompts.${index}.optionsText`}
-            style={styles.options}
           />
         ) : null}
       </View>
@@ -81,5 +82,4 @@ const styles = StyleSheet.create({
   header: { alignItems: 'center', flexDirection: 'row', padding: SPACING.xs, paddingLeft: SPACING.lg },
   typeName: { flex: 1, marginLeft: SPACING.sm },
   fields: { gap: SPACING.md, paddingBottom: SPACING.lg, paddingHorizontal: SPACING.lg },
-  options: { minHeight: 144, verticalAlign: 'top' },
 });

@@ -36,6 +36,7 @@ export function TemplateFields({ form }) {
           control={control}
           hint={t('library.editor.instructionsHint')}
           label={t('library.editor.instructions')}
+          minLineCount={2}
           name="instructions"
         />
       </Card>
@@ -61,6 +62,7 @@ export function TemplateFields({ form }) {
             control={control}
             hint={t('library.editor.purposeHint')}
             label={t('library.editor.purpose')}
+            minLineCount={2}
             name="purpose"
           />
           <TextField

@@ -25,7 +25,7 @@ export function TemplateRow({ template, onPreview, onSend }) {
         />
       }
       aria-label={t('library.previewTemplate', { title: template.title, details })}
-      leading={<CategoryTile category={template.category} />}
+      leading={<CategoryTile category={template.category} isMeasure={!!template.measure} />}
       subtitle={details}
       title={template.title}
       titleVariant="bodyMedium"

@@ -19,12 +19,15 @@ import { TemplateHeading } from './template-heading';
 export function TemplateSheet({ template, footer, onDismiss, children }) {
   const { t } = useTranslation();
   const { title, category, purpose, introduceInSession, measure, instructions, prompts, source } = template;
-  const subtitle = joinDetails(getCategoryLabel(category), describeTemplate(template));
+  const subtitle = joinDetails(
+    measure ? t('library.preview.measure') : getCategoryLabel(category),
+    describeTemplate(template),
+  );
 
   return (
     <Sheet
       footer={footer}
-      header={<TemplateHeading category={category} subtitle={subtitle} title={title} />}
+      header={<TemplateHeading subtitle={subtitle} template={template} />}
       title={title}
       onDismiss={onDismiss}
     >

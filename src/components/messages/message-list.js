@@ -8,6 +8,7 @@ import { MessageRow } from '@/components/messages/message-row';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { SPACING } from '@/theme/tokens';
+import { useIsMotionReduced } from '@/theme/use-is-motion-reduced';
 
 // Within this many points of the newest message the list follows new ones; beyond it, the reader's position holds.
 const FOLLOW_DISTANCE = 120;
@@ -17,25 +18,26 @@ const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_
 export function MessageList({ entries, clientName, top, onTopReached }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDay } = useDateFormatter();
+  const { getDate, formatDay } = useDateFormatter();
+  const isMotionReduced = useIsMotionReduced();
   const listRef = useRef(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const newestUnsentId = isUnsent(entries[0]) ? entries[0].id : null;
 
   useEffect(() => {
     if (newestUnsentId) {
-      listRef.current.scrollToOffset({ offset: 0 });
+      listRef.current.scrollToOffset({ offset: 0, animated: !isMotionReduced });
     }
-  }, [newestUnsentId]);
+  }, [isMotionReduced, newestUnsentId]);
 
   // An unsent message gets its date when the server stores it.
-  const getDayLabel = (entry) => (isUnsent(entry) ? t('common.today') : formatDay(entry.createdAt));
+  const getInstant = (entry) => (isUnsent(entry) ? Date.now() : entry.createdAt);
 
   function renderEntry({ item: entry, index }) {
     const olderEntry = entries[index + 1];
-    const dayLabel = getDayLabel(entry);
-    const startsDay = !olderEntry || getDayLabel(olderEntry) !== dayLabel;
-    return <MessageRow clientName={clientName} dayLabel={startsDay ? dayLabel : null} entry={entry} />;
+    const startsDay = !olderEntry || getDate(getInstant(olderEntry)) !== getDate(getInstant(entry));
+    const dayLabel = startsDay ? formatDay(getInstant(entry)) : null;
+    return <MessageRow clientName={clientName} dayLabel={dayLabel} entry={entry} />;
   }
 
   return (
@@ -52,7 +54,7 @@ export function MessageList({ entries, clientName, top, onTopReached }) {
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         renderItem={renderEntry}
         testID="message-list"
-        windowSize={7}
+        windowSize={5}
         onEndReached={onTopReached}
         onScroll={({ nativeEvent }) => setIsScrolledUp(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)}
       />
@@ -62,7 +64,7 @@ export function MessageList({ entries, clientName, top, onTopReached }) {
           icon="chevron-down"
           label={t('messages.scrollToLatest')}
           style={styles.latestButton}
-          onPress={() => listRef.current.scrollToOffset({ offset: 0 })}
+          onPress={() => listRef.current.scrollToOffset({ offset: 0, animated: !isMotionReduced })}
         />
       ) : null}
     </View>

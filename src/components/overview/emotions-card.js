@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/text';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
@@ -15,6 +16,7 @@ export function EmotionsCard({ emotions }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
+  const isNarrowWindow = useIsNarrowWindow();
   const shownEmotions = isExpanded ? emotions : emotions.slice(0, COLLAPSED_ROW_COUNT);
   const summary = shownEmotions.map((emotion) => t('overview.emotions.count', emotion)).join(', ');
   const expandAction = {
@@ -35,7 +37,7 @@ export function EmotionsCard({ emotions }) {
         <View accessible aria-label={summary} role="img" style={styles.rows}>
           {shownEmotions.map(({ name, count }) => (
             <View key={name} style={styles.row}>
-              <Text style={styles.name} variant="note">
+              <Text style={isNarrowWindow ? styles.wideName : styles.name} variant="note">
                 {name}
               </Text>
               <View style={styles.track}>
@@ -56,6 +58,7 @@ const useStyles = createStyleHook((colors) => ({
   rows: { gap: SPACING.sm },
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
   name: { flex: 2 },
+  wideName: { flex: 4 },
   track: { backgroundColor: colors.neutralTint, borderRadius: RADIUS.pill, flex: 3, height: 8 },
   bar: { backgroundColor: colors.primary, borderRadius: RADIUS.pill, height: 8 },
   count: { fontWeight: '700', minWidth: 18, textAlign: 'right' },

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { DetailsText } from '@/components/details-text';
 import { useOpenEntry } from '@/components/entries/use-open-entry';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -39,7 +40,7 @@ export function ExcerptsCard({ responses }) {
     >
       {responses.map((response) => (
         <Touchable key={response.id} style={styles.row} onPress={() => openEntry(response.id)}>
-          <Text variant="secondary">{joinDetails(response.title, formatTimestamp(response.submittedAt))}</Text>
+          <DetailsText>{joinDetails(response.title, formatTimestamp(response.submittedAt))}</DetailsText>
           <Text numberOfLines={3}>{response.excerpt}</Text>
         </Touchable>
       ))}

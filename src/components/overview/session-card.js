@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
+import { DetailsText } from '@/components/details-text';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -32,7 +33,7 @@ export function SessionCard({ link }) {
       >
         <Icon color="primary" name="calendar-clock-outline" size={24} />
         <View style={styles.text}>
-          <Text variant="secondary">{joinDetails(title, interval)}</Text>
+          <DetailsText>{joinDetails(title, interval)}</DetailsText>
           <Text variant="bodyMedium">{dateTime}</Text>
         </View>
         <Text color="primary" variant="label">

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_MOOD } from '@/components/entries/mood-scale';
 import { Icon } from '@/components/icon';
+import { getRatedDays } from '@/components/overview/mood-summary';
 import { Text } from '@/components/text';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { SPACING } from '@/theme/tokens';
 import { joinPhrases } from '@/utils/text';
 
 import { CompletionRing } from './completion-ring';
 import { FigureCard, FigureRow } from './figure-card';
 import { getTrend, TREND_STYLES } from './trend';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 /** The week's average mood and completion, each compared with the week before. */
 export function WeekFigures({ overview }) {
@@ -23,7 +23,7 @@ export function WeekFigures({ overview }) {
   );
 }
 
-function AverageMoodCard({ overview: { averageMood, previousAverageMood } }) {
+function AverageMoodCard({ overview: { averageMood, previousAverageMood, dailyMoods } }) {
   const { t } = useTranslation();
   const value = averageMood?.toFixed(1) ?? null;
   const isComparable = averageMood !== null && previousAverageMood !== null;
@@ -37,6 +37,11 @@ function AverageMoodCard({ overview: { averageMood, previousAverageMood } }) {
 
   return (
     <FigureCard maximum={MAX_MOOD} summary={summary} title={t('overview.averageMood.title')} value={value}>
+      {value ? (
+        <Text variant="secondary">
+          {t('overview.averageMood.ratedDays', { count: getRatedDays(dailyMoods).length })}
+        </Text>
+      ) : null}
       {trend ? (
         <Comparison
           text={t(trend === 'flat' ? 'overview.sameAsBefore' : 'overview.comparison', { amount })}
@@ -52,7 +57,7 @@ function AverageMoodCard({ overview: { averageMood, previousAverageMood } }) {
 function CompletionCard({ overview }) {
   const { completionPercent: percent, previousCompletionPercent: previousPercent, openSlotCount } = overview;
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const value = percent === null ? null : t('overview.percent', { percent });
   const lines = [
     value ? t('overview.completion.done', overview) : t('overview.completion.none'),
@@ -63,7 +68,7 @@ function CompletionCard({ overview }) {
 
   return (
     <FigureCard
-      graphic={value ? <CompletionRing percent={percent} size={width < NARROW_WINDOW_WIDTH ? 32 : 46} /> : null}
+      graphic={value ? <CompletionRing percent={percent} size={isNarrowWindow ? 32 : 44} /> : null}
       summary={joinPhrases(t('overview.completion.title'), value, ...lines, change)}
       title={t('overview.completion.title')}
       value={value}

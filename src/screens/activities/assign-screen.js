@@ -69,9 +69,8 @@ function AssignForm({ template, clients, draftKey }) {
     >
       <ScrollBody contentStyle={styles.content}>
         <TemplateHeading
-          category={template.category}
           subtitle={t('activities.form.recipients', { count: clients.length, names })}
-          title={template.title}
+          template={template}
         />
         <RecurrenceFields control={form.control} template={template} />
         <ScheduleFields hasStartDateField clients={clients} control={form.control} />

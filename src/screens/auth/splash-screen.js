@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Logo } from '@/components/logo';
@@ -5,11 +6,14 @@ import { createStyleHook } from '@/theme/create-style-hook';
 import { SPACING } from '@/theme/tokens';
 
 export function SplashScreen({ children }) {
+  const { t } = useTranslation();
   const styles = useStyles();
 
   return (
     <View style={styles.screen}>
-      <Logo />
+      <View accessible aria-label={t('auth.appName')} role="heading">
+        <Logo />
+      </View>
       {children}
     </View>
   );

@@ -49,7 +49,7 @@ export function ClientsScreen({ navigation }) {
   };
   const noMatches = (
     <EmptyState icon="account-search-outline" message={t('clients.noMatch.message')} title={t('clients.noMatch.title')}>
-      <Button label={t('clients.noMatch.showAll')} variant="tonal" onPress={() => setSearchText('')} />
+      <Button label={t('clients.noMatch.showAll')} onPress={() => setSearchText('')} />
     </EmptyState>
   );
 

@@ -1,6 +1,5 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useFileContent } from '@/api/files';
 import { DetailHeader } from '@/components/detail-header';
@@ -8,9 +7,9 @@ import { EmptyState } from '@/components/empty-state';
 import { ImageViewer } from '@/components/files/image-viewer';
 import { QueryPlaceholder } from '@/components/query-placeholder';
 import { Screen } from '@/components/screen';
+import { ScrollBody } from '@/components/scroll-body';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { useServices } from '@/services/services-context';
-import { SPACING } from '@/theme/tokens';
 import { isImage } from '@/utils/files';
 
 export function FileViewerScreen({ route }) {
@@ -18,7 +17,7 @@ export function FileViewerScreen({ route }) {
   const query = useFileContent(linkId, file.id);
   const skeleton = (
     <Skeleton>
-      <SkeletonBlock height={420} style={styles.pageSkeleton} width="auto" />
+      <SkeletonBlock height={420} />
     </Skeleton>
   );
 
@@ -27,7 +26,9 @@ export function FileViewerScreen({ route }) {
       {query.data ? (
         <FileContent dataUrl={query.data} file={file} />
       ) : (
-        <QueryPlaceholder query={query} skeleton={skeleton} />
+        <ScrollBody>
+          <QueryPlaceholder query={query} skeleton={skeleton} />
+        </ScrollBody>
       )}
     </Screen>
   );
@@ -41,12 +42,14 @@ function FileContent({ file, dataUrl }) {
 
   if (isUnreadable) {
     return (
-      <EmptyState
-        icon="file-alert-outline"
-        message={t('files.unreadableMessage')}
-        title={t('files.unreadableTitle')}
-        tone="warning"
-      />
+      <ScrollBody>
+        <EmptyState
+          icon="file-alert-outline"
+          message={t('files.unreadableMessage')}
+          title={t('files.unreadableTitle')}
+          tone="warning"
+        />
+      </ScrollBody>
     );
   }
 
@@ -56,7 +59,3 @@ function FileContent({ file, dataUrl }) {
     <PdfViewer base64={dataUrl.slice(dataUrl.indexOf(',') + 1)} onError={handleError} />
   );
 }
-
-const styles = StyleSheet.create({
-  pageSkeleton: { margin: SPACING.lg },
-});

@@ -55,7 +55,12 @@ export function RedeemCodeScreen({ navigation }) {
   return (
     <Screen
       background="surface"
-      footer={<Button isLoading={isPending} label={t('invitations.redeem.submit')} onPress={submit} />}
+      footer={
+        <>
+          <ErrorNotice error={error} onRetry={submit} />
+          <Button isLoading={isPending} label={t('invitations.redeem.submit')} onPress={submit} />
+        </>
+      }
       header={<DetailHeader title={t('invitations.redeem.title')} />}
     >
       <ScrollBody contentStyle={styles.content}>
@@ -70,7 +75,7 @@ export function RedeemCodeScreen({ navigation }) {
           name="code"
           onSubmitEditing={submit}
         />
-        <ErrorNotice error={error} onRetry={submit} />
+
         <CodeScanner onScan={handleScan} />
       </ScrollBody>
     </Screen>

@@ -25,7 +25,7 @@ export default defineConfig({
   webServer: [
     {
       name: 'server',
-      command: `.venv/bin/python -m dev --port ${serverPort} --reset --no-seed`,
+      command: `.venv/bin/python -m dev --port ${serverPort} --reset`,
       cwd: 'server',
       env: { DATABASE_URL: databaseUrl },
       url: `${serverUrl}/health`,

@@ -2,6 +2,7 @@ import moment from 'moment';
 import { useEffect, useState } from 'react';
 
 import { Glyph } from './glyph';
+import { keepHiddenScreensInert } from './inert-screens';
 import { phoneState, usePhoneState } from './phone-state';
 import { PushList } from './push-list';
 
@@ -13,7 +14,7 @@ export function Phone({ hasSystemBars, children }) {
 
   return (
     <>
-      <main className="app" inert={appState === 'background'}>
+      <main ref={keepHiddenScreensInert} className="app" inert={appState === 'background'}>
         {children}
       </main>
       {appState === 'background' && <HomeScreen />}

@@ -23,6 +23,11 @@ body,
   margin: 0;
 }
 
+/* React Navigation fixes the body's height in pixels, and stops updating it once its stack unmounts. */
+body {
+  height: 100% !important;
+}
+
 .app {
   display: flex;
   flex-direction: column;
@@ -243,7 +248,6 @@ button.push {
   flex: 1 1 0;
   overflow: auto;
   padding: 12px;
-  background: #525659;
 }
 
 .pdf-viewer canvas {

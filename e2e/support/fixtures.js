@@ -6,6 +6,9 @@ import { createPhone } from './phone';
 export { expect };
 
 export const test = baseTest.extend({
+  /** Whether the phone draws a status bar and has safe-area insets. */
+  hasSystemBars: [false, { option: true }],
+
   /** A new, enrolled practitioner with no clients. */
   practitioner: async ({}, use) => {
     await use(await createPractitioner());
@@ -16,10 +19,10 @@ export const test = baseTest.extend({
     await use(await practitioner.linkClient());
   },
 
-  phone: async ({ page }, use) => {
+  phone: async ({ page, hasSystemBars }, use) => {
     const uncaughtErrors = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
-    await use(createPhone(page));
+    await use(createPhone(page, { hasSystemBars }));
     expect(uncaughtErrors).toEqual([]);
   },
 });

@@ -1,7 +1,9 @@
 import { waitForUnlock } from '../../dev/scripts/chromium.mjs';
 
 /** Controls the preview's simulated phone. */
-export function createPhone(page) {
+export function createPhone(page, { hasSystemBars = false } = {}) {
+  const openApp = (parameters) =>
+    page.goto(`/?${new URLSearchParams({ ...parameters, ...(hasSystemBars && { systemBars: '' }) })}`);
   const updateState = (values) => page.evaluate((newValues) => window.phoneState.update(newValues), values);
 
   async function confirmPicker(label, value) {
@@ -13,11 +15,11 @@ export function createPhone(page) {
   return {
     /** Starts the app signed in as `practitioner`, and resolves once it is unlocked. */
     async launchAs(practitioner) {
-      await page.goto(`/?signIn=${encodeURIComponent(practitioner.email)}`);
+      await openApp({ signIn: practitioner.email });
       await waitForUnlock(page);
     },
     async launchSignedOut() {
-      await page.goto('/');
+      await openApp();
       await page.waitForFunction(() => window.services);
     },
     /** Kills the app and starts it on the same storage. Airplane mode and the other settings stay. */

@@ -1,0 +1,20 @@
+// `npm run screenshots`: saves each state of the catalog as screenshots/TOUR/STATE.WIDTH-SCHEME.png.
+import { declareTourTests, waitForLayout } from './catalog/catalog';
+
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+
+declareTourTests(async ({ page, tourName, stateName, anchor }) => {
+  const defaultViewport = page.viewportSize();
+
+  for (const viewport of [defaultViewport, SMALL_VIEWPORT]) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({ colorScheme });
+      await waitForLayout(page);
+      await anchor?.scrollIntoViewIfNeeded();
+      await page.screenshot({ path: `screenshots/${tourName}/${stateName}.${viewport.width}-${colorScheme}.png` });
+    }
+  }
+  await page.setViewportSize(defaultViewport);
+  await waitForLayout(page);
+});

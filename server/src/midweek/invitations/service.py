@@ -9,6 +9,7 @@ from sqlmodel import col, select
 
 from midweek.accounts.authentication import AuthenticatedAccount
 from midweek.accounts.models import Account, Client, Role
+from midweek.accounts.throttle import ThrottlePolicy, count_attempt
 from midweek.audit.models import AuditAction
 from midweek.audit.service import record_audit_event
 from midweek.core.context import Context
@@ -23,6 +24,10 @@ from midweek.notifications.models import NotificationKind
 from midweek.notifications.service import create_notification, mark_notifications_read
 
 INVITATION_LIFETIME = timedelta(days=14)
+# Only a client's invitation notifies its invitee, so a practitioner's are not limited.
+CLIENT_INVITATION_POLICY = ThrottlePolicy(
+    "client invitation", subject_and_ip_limit=20, subject_limit=20, ip_limit=1000, window=timedelta(days=1)
+)
 
 _WITH_CLIENT = (
     select(Invitation, Client.display_name, Account.email)
@@ -55,6 +60,8 @@ async def create_invitation(
 
     The result does not depend on whether the email has an account.
     """
+    if sender.role is Role.CLIENT:
+        await count_attempt(context, CLIENT_INVITATION_POLICY, str(sender.id))
     invitee_id = await _find_invitee_id(context, sender, invitee_email)
     if invitee_id is not None:
         await _check_not_linked(context, sender.id, invitee_id)

@@ -1,0 +1,42 @@
+from tests.support.care import read_error, read_json
+
+
+async def post_invitation(client, email):
+    return await client.post("/companion/invitations", json={"inviteeEmail": email})
+
+
+async def exhaust_limit(client):
+    return [await post_invitation(client, f"practitioner-{index}@example.com") for index in range(20)]
+
+
+async def test_client_sends_at_most_20_invitations_a_day(client, practitioner):
+    earlier_responses = await exhaust_limit(client)
+
+    response = await post_invitation(client, practitioner.email)
+
+    assert {earlier_response.status_code for earlier_response in earlier_responses} == {201}
+    assert (read_error(response), response.headers["Retry-After"]) == ((429, "rate_limited"), "86400")
+
+
+async def test_invitation_after_each_decline_stops_notifying_at_the_limit(client, practitioner, event_publisher):
+    for _ in range(20):
+        invitation = read_json(await post_invitation(client, practitioner.email))
+        await practitioner.post(f"/invitations/{invitation['id']}/decline")
+
+    await post_invitation(client, practitioner.email)
+
+    assert [event.name for event in event_publisher.events] == ["notification:new"] * 20
+
+
+async def test_limit_does_not_affect_another_client_at_the_same_ip_address(client, create_client, practitioner):
+    await exhaust_limit(client)
+
+    assert (await post_invitation(await create_client(), practitioner.email)).status_code == 201
+
+
+async def test_practitioner_invites_200_clients_at_once(practitioner):
+    bodies = [{"inviteeName": "Client", "inviteeEmail": f"client-{index}@example.com"} for index in range(200)]
+
+    responses = [await practitioner.post("/invitations", json=body) for body in bodies]
+
+    assert {response.status_code for response in responses} == {201}

@@ -10,9 +10,9 @@ from fastapi import FastAPI
 from fastapi.middleware import Middleware
 from pydantic.alias_generators import to_camel
 
-from midweek.accounts.cleanup import delete_expired_rows_periodically
 from midweek.accounts.router import router as accounts_router
 from midweek.assignments.router import router as assignments_router
+from midweek.cleanup import delete_expired_data_periodically
 from midweek.companion.router import router as companion_router
 from midweek.core.body_limits import BodyLimitMiddleware
 from midweek.core.context import Runtime, create_runtime
@@ -92,7 +92,7 @@ def create_api(*inner_middleware: Middleware) -> FastAPI:
 async def _manage_runtime(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     async with asyncio.TaskGroup() as task_group:
-        cleanup_task = task_group.create_task(delete_expired_rows_periodically(runtime))
+        cleanup_task = task_group.create_task(delete_expired_data_periodically(runtime))
         yield
         cleanup_task.cancel()
     await runtime.engine.dispose()

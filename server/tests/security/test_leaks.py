@@ -12,10 +12,11 @@ import pytest
 
 from midweek.accounts.models import Role
 from midweek.core.logging import configure_logging
+from midweek.files.upload import MAX_FILE_SIZE_BYTES
 from tests.support.accounts import PASSWORD
 from tests.support.database import dump_database, execute_sql, list_table_names
 from tests.support.messaging import WAIT_TIMEOUT_SECONDS, list_stored_files
-from tests.support.practice import CONTENT_MARKER, NAME_MARKER, create_practice
+from tests.support.practice import CONTENT_MARKER, FILE_CONTENT, NAME_MARKER, create_practice
 from tests.support.route_rules import ROUTE_RULES, build_authorized_request, get_rightful_sender
 from tests.support.socket_rules import build_payloads
 
@@ -80,6 +81,8 @@ async def send_invalid_requests(request, sender):
         await request.send(sender, params=dict.fromkeys(["cursor", "endDate", "category"], MARKED_TEXT))
     if arguments.files:
         await request.send(sender, files={"file": (MARKED_TEXT, MARKED_TEXT.encode())})
+        # Fails while it is being stored, which leaves a pending upload.
+        await request.send(sender, files={"file": (MARKED_TEXT, FILE_CONTENT.ljust(MAX_FILE_SIZE_BYTES + 1))})
     if arguments.json:
         for payload in list_invalid_payloads(arguments.json):
             await request.send(sender, json=payload)

@@ -1,18 +1,10 @@
 """Deletes expired rows. Every query checks expiry itself, so this only bounds the size of the tables."""
 
-import asyncio
-import logging
-
 from sqlalchemy import inspect
 from sqlmodel import col, delete, select
 
 from midweek.accounts.models import AuthSession, Challenge, ThrottleCounter
-from midweek.core.context import Context, Runtime, open_context
-from midweek.core.logging import describe_exception
-
-CLEANUP_INTERVAL_SECONDS = 15 * 60
-
-logger = logging.getLogger(__name__)
+from midweek.core.context import Context
 
 
 async def delete_expired_rows(context: Context) -> None:
@@ -21,13 +13,3 @@ async def delete_expired_rows(context: Context) -> None:
         # SKIP LOCKED keeps this from deadlocking with a request or with another process.
         expired_keys = select(primary_key).where(col(model.expires_at) <= context.now).with_for_update(skip_locked=True)
         await context.db_session.exec(delete(model).where(primary_key.in_(expired_keys)))
-
-
-async def delete_expired_rows_periodically(runtime: Runtime) -> None:
-    while True:
-        try:
-            async with open_context(runtime) as context:
-                await delete_expired_rows(context)
-        except Exception as error:
-            logger.error("deleting expired rows failed: %s", describe_exception(error))
-        await asyncio.sleep(CLEANUP_INTERVAL_SECONDS)

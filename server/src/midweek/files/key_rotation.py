@@ -1,3 +1,5 @@
+from contextlib import aclosing
+
 from sqlmodel import select
 
 from midweek.core.context import Runtime, open_context
@@ -27,8 +29,9 @@ async def _reencrypt_file(runtime: Runtime, storage_key: str) -> bool:
         )
         if locked_file_id is None:
             return False
-        if runtime.keyring.uses_current_key(await ByteReader(file_storage.read_file(storage_key)).peek(KEY_ID_BYTES)):
-            return False
-        content = read_file_content(runtime, storage_key)
-        await file_storage.write_file(storage_key, encrypt_chunks(runtime.keyring, storage_key, content))
+        async with aclosing(file_storage.read_file(storage_key)) as ciphertext_chunks:
+            if runtime.keyring.uses_current_key(await ByteReader(ciphertext_chunks).peek(KEY_ID_BYTES)):
+                return False
+        async with aclosing(read_file_content(runtime, storage_key)) as content:
+            await file_storage.write_file(storage_key, encrypt_chunks(runtime.keyring, storage_key, content))
         return True

@@ -24,3 +24,12 @@ class SharedFile(SQLModel, table=True):
     size_bytes: int
     storage_key: str = Field(unique=True)
     created_at: datetime
+
+
+class PendingUpload(SQLModel, table=True):
+    """A `storage_key` that can have bytes in the `FileStorage`, but has no `SharedFile` yet."""
+
+    __tablename__ = "pending_upload"
+
+    storage_key: str = Field(primary_key=True)
+    expires_at: datetime

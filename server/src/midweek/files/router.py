@@ -9,15 +9,14 @@ from midweek.core.pagination import RequestedPage
 from midweek.core.schemas import Page
 from midweek.files import service
 from midweek.files.content_type import MimeType
+from midweek.files.download import BINARY_SCHEMA, DownloadResponse
 from midweek.files.models import SharedFile
 from midweek.files.multipart import FILE_FIELD_NAME
-from midweek.files.names import build_content_disposition
 from midweek.files.request_body import open_upload
 from midweek.files.schemas import SharedFileDetail
 from midweek.links.access import authorize_record
 from midweek.links.dependencies import ParticipantLink
 
-BINARY_SCHEMA = {"type": "string", "format": "binary"}
 UPLOAD_FORM_SCHEMA = {"type": "object", "properties": {FILE_FIELD_NAME: BINARY_SCHEMA}, "required": [FILE_FIELD_NAME]}
 
 router = APIRouter(tags=["files"])
@@ -54,13 +53,11 @@ async def upload_file(
 )
 async def download_file(context: RequestContext, account: CurrentAccount, file_id: UUID) -> StreamingResponse:
     link, shared_file = await authorize_record(context, account.profile, SharedFile, file_id)
-    return StreamingResponse(
+    return DownloadResponse(
         await service.download_file(context, link, shared_file),
+        file_name=shared_file.name,
         media_type=shared_file.mime_type,
-        headers={
-            "Content-Length": str(shared_file.size_bytes),
-            "Content-Disposition": build_content_disposition(shared_file.name),
-        },
+        size_bytes=shared_file.size_bytes,
     )
 
 

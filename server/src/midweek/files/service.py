@@ -1,5 +1,5 @@
-from collections.abc import AsyncIterator
-from uuid import uuid4
+from collections.abc import AsyncGenerator
+from contextlib import aclosing
 
 from sqlmodel import col, delete, select
 
@@ -11,6 +11,7 @@ from midweek.core.pagination import PageRequest, apply_keyset, build_page
 from midweek.core.schemas import Page
 from midweek.files.encryption import decrypt_chunks, encrypt_chunks
 from midweek.files.models import SharedFile
+from midweek.files.pending_uploads import complete_upload, discard_upload, start_upload
 from midweek.files.schemas import FileChangedEvent, SharedFileDetail
 from midweek.files.upload import Upload
 from midweek.links.access import Actor, AuthorizedLink, authorize_link, record_link_access
@@ -19,11 +20,12 @@ from midweek.notifications.channel_events import emit_channel_event
 
 async def store_file(context: Context, actor: Actor, link: AuthorizedLink, upload: Upload) -> SharedFileDetail:
     """Store the bytes, then commit the row. A failure at any point leaves neither."""
-    file_storage = context.services.file_storage
-    storage_key = uuid4().hex
     mime_type = await upload.read_mime_type()
-    await file_storage.write_file(storage_key, encrypt_chunks(context.keyring, storage_key, upload.read_content()))
+    storage_key = await start_upload(context)
+    ciphertext_chunks = encrypt_chunks(context.keyring, storage_key, upload.read_content())
+    await context.services.file_storage.write_file(storage_key, ciphertext_chunks)
     try:
+        await complete_upload(context, storage_key)
         # The link may have been archived during the upload.
         link = await authorize_link(context, actor, link.id)
         shared_file = SharedFile(
@@ -40,7 +42,7 @@ async def store_file(context: Context, actor: Actor, link: AuthorizedLink, uploa
         _announce_change(context, link, shared_file, is_deleted=False)
         await context.commit()
     except Exception:
-        await file_storage.delete_file(storage_key)
+        await discard_upload(context, storage_key)
         raise
     return SharedFileDetail.model_validate(shared_file)
 
@@ -59,14 +61,17 @@ async def list_files(context: Context, link: AuthorizedLink, page_request: PageR
     )
 
 
-async def download_file(context: Context, link: AuthorizedLink, shared_file: SharedFile) -> AsyncIterator[bytes]:
+async def download_file(context: Context, link: AuthorizedLink, shared_file: SharedFile) -> AsyncGenerator[bytes, None]:
     """Audit the download and return the content, which can be read after `context` has closed."""
     await record_link_access(context, link, AuditAction.DOWNLOAD, "file", shared_file.id)
     return read_file_content(context.runtime, shared_file.storage_key)
 
 
-def read_file_content(runtime: Runtime, storage_key: str) -> AsyncIterator[bytes]:
-    return decrypt_chunks(runtime.keyring, storage_key, runtime.services.file_storage.read_file(storage_key))
+async def read_file_content(runtime: Runtime, storage_key: str) -> AsyncGenerator[bytes, None]:
+    """Yield the plaintext. Closing the generator closes the stored file."""
+    async with aclosing(runtime.services.file_storage.read_file(storage_key)) as ciphertext_chunks:
+        async for chunk in decrypt_chunks(runtime.keyring, storage_key, ciphertext_chunks):
+            yield chunk
 
 
 async def delete_file(context: Context, link: AuthorizedLink, shared_file: SharedFile) -> None:

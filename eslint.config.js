@@ -139,6 +139,7 @@ module.exports = defineConfig([
   },
   { files: ['dev/**/*.js', 'e2e/**'], languageOptions: { globals: globals.browser } },
   { files: ['*.config.js', '**/*.mjs', 'e2e/**', 'tests/**'], languageOptions: { globals: globals.node } },
+  { files: ['benchmarks/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {
     files: ['tests/**'],
     extends: [jest.configs['flat/recommended']],

@@ -11,16 +11,19 @@ import { createStyleHook } from '@/theme/create-style-hook';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
 const getItemId = (item) => item.id;
+const keepTitle = (title) => title;
 
 /**
  * A virtualized list for one query or infinite query, with all of its states. `sections` is a list of
- * `{ title?, items }`; a section's items share one card unless `hasSeparateCards` is set.
+ * `{ title?, items }`; a section's items share one card unless `hasSeparateCards` is set. `formatTitle` runs only for
+ * the titles that are mounted.
  */
 export function QueryList({
   query,
   sections,
   renderItem,
   getItemKey = getItemId,
+  formatTitle = keepTitle,
   hasSeparateCards = false,
   header,
   empty,
@@ -42,9 +45,9 @@ export function QueryList({
           {renderItem(row.item)}
         </View>
       ) : (
-        <SectionTitle style={styles.title} title={row.title} />
+        <SectionTitle style={styles.title} title={formatTitle(row.title)} />
       ),
-    [renderItem, styles],
+    [formatTitle, renderItem, styles],
   );
 
   function handleEndReached() {

@@ -16,24 +16,24 @@ let passwordVerifier;
  *
  * `relaunch` kills the app and starts it again on the same storage. It takes `shouldUnlock` too.
  */
-export async function renderApp({ services }, { isSignedIn = true, shouldUnlock = isSignedIn } = {}) {
+export async function renderApp({ services }, { isSignedIn = true, shouldUnlock = isSignedIn, wrapper } = {}) {
   if (isSignedIn) {
     passwordVerifier ??= await createPasswordVerifier(PASSWORD);
     await saveSignIn(services, { tokenReply: TOKENS, passwordVerifier });
   }
-  await launchApp(services, shouldUnlock);
+  await launchApp(services, shouldUnlock, wrapper);
 
   async function relaunch(options = {}) {
     await screen.unmount();
-    await launchApp(services, options.shouldUnlock ?? true);
+    await launchApp(services, options.shouldUnlock ?? true, wrapper);
   }
 
   return { relaunch };
 }
 
-async function launchApp(services, shouldUnlock) {
+async function launchApp(services, shouldUnlock, wrapper) {
   const initialPromptCount = services.biometrics.promptCount;
-  await render(<App services={services} />);
+  await render(<App services={services} />, { wrapper });
   if (shouldUnlock) {
     await waitFor(() => expect(services.biometrics.promptCount).toBeGreaterThan(initialPromptCount));
     await waitFor(() => expect(screen.queryByText('Midweek is locked')).toBeNull());

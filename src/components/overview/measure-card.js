@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +20,7 @@ const RELIABLE_CHANGE_STYLES = {
 };
 
 /** A scored measure's latest total, its change since the first, and its history. The heading opens the latest entry. */
-export function MeasureCard({ history }) {
+export const MeasureCard = memo(function MeasureCard({ history }) {
   const { title, points, change, reliableChange } = history;
   const { t } = useTranslation();
   const { formatShortDate } = useDateFormatter();
@@ -49,7 +50,7 @@ export function MeasureCard({ history }) {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: {

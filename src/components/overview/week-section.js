@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOverview } from '@/api/overview';
@@ -20,7 +20,7 @@ import { WeekPager } from './week-pager';
 import { DAYS_PER_WEEK, getWeekEndDate, hasNextWeek } from './week-paging';
 
 /** The part of the overview that belongs to one week, with the pager that selects the week. */
-export function WeekSection({ defaultOverview }) {
+export const WeekSection = memo(function WeekSection({ defaultOverview }) {
   const linkId = useClientLinkId();
   const [weekOffset, setWeekOffset] = useState(0);
   const endDate = getWeekEndDate(defaultOverview, weekOffset);
@@ -35,7 +35,7 @@ export function WeekSection({ defaultOverview }) {
       {weekOffset === 0 ? <Week overview={defaultOverview} /> : <OtherWeek endDate={endDate} linkId={linkId} />}
     </>
   );
-}
+});
 
 function OtherWeek({ linkId, endDate }) {
   const query = useOverview(linkId, endDate);

@@ -21,8 +21,8 @@ export function EntriesScreen({ navigation }) {
   const responses = query.data?.items;
 
   const sections = useMemo(
-    () => groupItems(responses ?? [], (response) => formatCalendarDate(getDate(response.submittedAt))),
-    [formatCalendarDate, getDate, responses],
+    () => groupItems(responses ?? [], (response) => getDate(response.submittedAt)),
+    [getDate, responses],
   );
   const renderResponse = useCallback((response) => <EntryRow response={response} onOpen={openEntry} />, [openEntry]);
 
@@ -37,6 +37,7 @@ export function EntriesScreen({ navigation }) {
           />
         </EmptyState>
       }
+      formatTitle={formatCalendarDate}
       query={query}
       renderItem={renderResponse}
       sections={sections}

@@ -27,7 +27,7 @@ from midweek.templates.loader import load_builtin_templates
 def main() -> None:
     arguments = _parse_arguments()
     configure_logging()
-    # The panel polls, so a line for each request would bury the warnings.
+    # The panel polls, so only warnings are logged instead of every request.
     logging.getLogger("midweek").setLevel(logging.WARNING)
     settings = create_dev_settings(arguments.port)
     asyncio.run(_prepare_database(settings, should_reset=arguments.reset))

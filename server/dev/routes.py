@@ -25,7 +25,7 @@ class LoginsResponse(Logins):
     client_emails: list[str]
 
 
-class Code(ApiModel):
+class VerificationCode(ApiModel):
     email: str
     code: str
     is_enrolling: bool = False
@@ -45,15 +45,15 @@ def create_dev_router(mailer: InboxMailer, push_sender: WebSocketPushSender) -> 
         return LoginsResponse(**dict(LOGINS), client_emails=client_emails)
 
     @router.get("/emailed-codes")
-    async def list_emailed_codes(email: str | None = None) -> list[Code]:
+    async def list_emailed_codes(email: str | None = None) -> list[VerificationCode]:
         return [
-            Code(email=mail.recipient, code=match[0])
+            VerificationCode(email=mail.recipient, code=match[0])
             for mail in mailer.mails
             if (not email or email.lower() == mail.recipient) and (match := EMAILED_CODE_PATTERN.search(mail.body))
         ]
 
     @router.get("/authenticator-codes")
-    async def list_authenticator_codes(context: RequestContext, email: str | None = None) -> list[Code]:
+    async def list_authenticator_codes(context: RequestContext, email: str | None = None) -> list[VerificationCode]:
         codes = [*await _list_replacement_codes(context), *await _list_current_codes(context, email)]
         return [code for code in codes if not email or email.lower() == code.email]
 
@@ -75,12 +75,12 @@ def create_dev_router(mailer: InboxMailer, push_sender: WebSocketPushSender) -> 
     return router
 
 
-async def _list_current_codes(context: Context, email: str | None) -> list[Code]:
+async def _list_current_codes(context: Context, email: str | None) -> list[VerificationCode]:
     statement = select(Account.email, Authenticator).join(Authenticator).order_by(col(Account.created_at).desc())
     if email:
         statement = statement.where(Account.email == email.lower())
     return [
-        Code(
+        VerificationCode(
             email=account_email,
             code=_generate_unused_code(context, authenticator.totp_secret, authenticator.last_timecode),
             is_enrolling=authenticator.confirmed_at is None,
@@ -89,10 +89,12 @@ async def _list_current_codes(context: Context, email: str | None) -> list[Code]
     ]
 
 
-async def _list_replacement_codes(context: Context) -> list[Code]:
+async def _list_replacement_codes(context: Context) -> list[VerificationCode]:
     statement = select(Challenge).where(Challenge.expires_at > context.now).order_by(col(Challenge.expires_at).desc())
     return [
-        Code(email=challenge.email, code=_generate_unused_code(context, challenge.totp_secret), is_enrolling=True)
+        VerificationCode(
+            email=challenge.email, code=_generate_unused_code(context, challenge.totp_secret), is_enrolling=True
+        )
         for challenge in await context.db_session.exec(statement)
         if challenge.totp_secret
     ]

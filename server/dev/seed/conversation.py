@@ -11,7 +11,7 @@ from dev.seed.sample_files import create_sample_files
 from midweek.accounts.authentication import authenticate_access_token
 from midweek.core.context import Context, open_context
 from midweek.links.access import AuthorizedLink, authorize_link
-from midweek.messages import service
+from midweek.messages import read_receipts, service
 from midweek.messages.schemas import MessageSend
 
 
@@ -29,7 +29,7 @@ async def send_message(sender: Actor, link_id: str, sample: MessageSample, respo
 
 async def mark_message_read(reader: Actor, link_id: str, sequence: int) -> None:
     async with _open_link(reader, link_id) as (context, link):
-        await service.mark_messages_read(context, link, sequence)
+        await read_receipts.mark_messages_read(context, link, sequence)
 
 
 @asynccontextmanager

@@ -36,7 +36,6 @@ def upgrade() -> None:
         "ix_audit_event_access_log",
         "audit_event",
         ["actor_id", "created_at", "sequence"],
-        unique=False,
         postgresql_where=sa.text("action NOT IN ('list', 'create', 'update')"),
     )
     op.create_table(
@@ -58,14 +57,11 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["account_id"],
-            ["account.id"],
-        ),
+        sa.ForeignKeyConstraint(["account_id"], ["account.id"]),
         sa.PrimaryKeyConstraint("id"),
     )
-    op.create_index(op.f("ix_auth_session_account_id"), "auth_session", ["account_id"], unique=False)
-    op.create_index(op.f("ix_auth_session_push_token"), "auth_session", ["push_token"], unique=False)
+    op.create_index("ix_auth_session_account_id", "auth_session", ["account_id"])
+    op.create_index("ix_auth_session_push_token", "auth_session", ["push_token"])
     op.create_table(
         "authenticator",
         sa.Column("account_id", sa.Uuid(), nullable=False),
@@ -73,10 +69,7 @@ def upgrade() -> None:
         sa.Column("last_timecode", sa.BigInteger(), nullable=False),
         sa.Column("recovery_code_hashes", sa.LargeBinary(), nullable=False),
         sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["account_id"],
-            ["account.id"],
-        ),
+        sa.ForeignKeyConstraint(["account_id"], ["account.id"]),
         sa.PrimaryKeyConstraint("account_id"),
     )
     op.create_table(
@@ -90,23 +83,17 @@ def upgrade() -> None:
         sa.Column("password_hash", sa.String(), nullable=True),
         sa.Column("totp_secret", sa.LargeBinary(), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["account_id"],
-            ["account.id"],
-        ),
+        sa.ForeignKeyConstraint(["account_id"], ["account.id"]),
         sa.PrimaryKeyConstraint("token_hash"),
     )
-    op.create_index(op.f("ix_challenge_account_id"), "challenge", ["account_id"], unique=False)
+    op.create_index("ix_challenge_account_id", "challenge", ["account_id"])
     op.create_table(
         "client",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("display_name", sa.String(), nullable=False),
         sa.Column("time_zone", sa.String(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["id"],
-            ["account.id"],
-        ),
+        sa.ForeignKeyConstraint(["id"], ["account.id"]),
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
@@ -122,10 +109,7 @@ def upgrade() -> None:
         sa.Column("auto_lock_minutes", sa.Integer(), nullable=False),
         sa.Column("availability_note", sa.LargeBinary(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["id"],
-            ["account.id"],
-        ),
+        sa.ForeignKeyConstraint(["id"], ["account.id"]),
         sa.PrimaryKeyConstraint("id"),
     )
     op.execute(

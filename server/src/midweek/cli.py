@@ -10,8 +10,8 @@ from contextlib import asynccontextmanager
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy.exc import DBAPIError
 
-from midweek.accounts.credentials import reset_mfa
 from midweek.accounts.passwords import BcryptPasswordHasher
+from midweek.accounts.second_factor_changes import reset_mfa
 from midweek.core.clock import SystemClock
 from midweek.core.context import Runtime, create_runtime, open_context
 from midweek.core.database import DatabaseUnavailableError, check_database_connection

@@ -1,11 +1,11 @@
-from midweek.accounts.credentials import reset_mfa
+from midweek.accounts.second_factor_changes import reset_mfa
 from midweek.core.context import open_context
 from tests.support.auth_flows import EMAIL
 from tests.support.commands import run_command
 from tests.support.database import execute_sql
 
 
-async def reset_mfa_of(runtime, email):
+async def run_mfa_reset(runtime, email):
     async with open_context(runtime) as context:
         await reset_mfa(context, email)
 
@@ -29,19 +29,19 @@ def test_unknown_email_is_reported(environment):
 async def test_old_recovery_codes_stop_working(auth_flows, runtime):
     recovery_code = (await auth_flows.enroll_practitioner())["recoveryCodes"][0]
 
-    await reset_mfa_of(runtime, EMAIL)
+    await run_mfa_reset(runtime, EMAIL)
 
     assert (await auth_flows.send_mfa_code(await auth_flows.log_in(), recovery_code)).status_code == 401
 
 
 async def test_every_device_is_signed_out(practitioner, runtime):
-    await reset_mfa_of(runtime, practitioner.email)
+    await run_mfa_reset(runtime, practitioner.email)
 
     assert (await practitioner.get("/me")).status_code == 401
 
 
 async def test_reset_is_audited(database_url, practitioner, runtime):
-    await reset_mfa_of(runtime, practitioner.email)
+    await run_mfa_reset(runtime, practitioner.email)
 
     rows = await execute_sql(database_url, "SELECT actor_id FROM audit_event WHERE action = 'reset_mfa'")
 

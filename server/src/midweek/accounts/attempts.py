@@ -11,7 +11,7 @@ from midweek.audit.models import AuditAction, AuditOutcome
 from midweek.core.context import Context
 from midweek.core.errors import ApiError, InvalidCredentialsError
 
-# Each step has its own counters, so the steps that a stranger can reach never block those after the password.
+# Each step has its own counters, so the steps that an anonymous caller can reach never block those after the password.
 PASSWORD_POLICY = ThrottlePolicy("password")
 REAUTHENTICATION_POLICY = ThrottlePolicy("reauthentication")
 SIGN_UP_CODE_POLICY = ThrottlePolicy("sign-up code", subject_and_ip_limit=8, subject_limit=16)

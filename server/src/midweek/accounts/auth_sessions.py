@@ -45,7 +45,7 @@ def issue_tokens(context: Context, auth_session: AuthSession, role: Role) -> Tok
     return TokenResponse(
         account_id=auth_session.account_id,
         access_token=encode_claims(uuid4(), TokenType.ACCESS, context.now + ACCESS_TOKEN_LIFETIME),
-        # The token outlasts the idle timeout, so that its reuse is detected for as long as the auth session lives.
+        # The token outlasts the idle timeout, so that its reuse is detected until the auth session expires.
         refresh_token=encode_claims(
             auth_session.refresh_token_id, TokenType.REFRESH, auth_session.created_at + MAX_LIFETIME
         ),
@@ -60,7 +60,7 @@ async def rotate_refresh_token(context: Context, refresh_token: str) -> TokenRes
     if auth_session is None or auth_session.expires_at <= context.now:
         raise UnauthorizedError(f"auth session {claims.auth_session_id} has ended")
     if claims.token_id not in (auth_session.refresh_token_id, auth_session.previous_refresh_token_id):
-        await _revoke_where(context, col(AuthSession.id) == auth_session.id)
+        await _revoke_matching_auth_sessions(context, col(AuthSession.id) == auth_session.id)
         await record_account_event(context, claims.account_id, AuditAction.REUSE_REFRESH_TOKEN, AuditOutcome.DENIED)
         await context.commit()
         raise UnauthorizedError(f"refresh token was replaced; auth session {claims.auth_session_id} is revoked")
@@ -76,7 +76,7 @@ async def rotate_refresh_token(context: Context, refresh_token: str) -> TokenRes
 async def list_auth_sessions(
     context: Context, account: AuthenticatedAccount, page_request: PageRequest
 ) -> Page[AuthSessionResponse]:
-    statement = select(AuthSession).where(*_match_unexpired(context, account.id))
+    statement = select(AuthSession).where(*_build_unexpired_conditions(context, account.id))
     result = await context.db_session.exec(
         apply_keyset(statement, page_request, col(AuthSession.created_at), col(AuthSession.id))
     )
@@ -92,13 +92,13 @@ async def list_auth_sessions(
 
 async def has_auth_session_at_ip_address(context: Context, account_id: UUID | None) -> bool:
     statement = select(AuthSession.id).where(
-        *_match_unexpired(context, account_id), AuthSession.ip_address == context.ip_address
+        *_build_unexpired_conditions(context, account_id), AuthSession.ip_address == context.ip_address
     )
     return await context.db_session.scalar(statement.limit(1)) is not None
 
 
 async def revoke_auth_session(context: Context, account: AuthenticatedAccount, auth_session_id: UUID) -> None:
-    if not await _revoke_where(
+    if not await _revoke_matching_auth_sessions(
         context, col(AuthSession.id) == auth_session_id, col(AuthSession.account_id) == account.id
     ):
         raise NotFoundError("auth_session", auth_session_id)
@@ -109,23 +109,25 @@ async def revoke_auth_session(context: Context, account: AuthenticatedAccount, a
 
 
 async def revoke_all_auth_sessions(context: Context, account_id: UUID, *, except_id: UUID | None = None) -> None:
-    await _revoke_where(context, col(AuthSession.account_id) == account_id, col(AuthSession.id) != except_id)
+    await _revoke_matching_auth_sessions(
+        context, col(AuthSession.account_id) == account_id, col(AuthSession.id) != except_id
+    )
 
 
 async def set_push_token(context: Context, auth_session_id: UUID, push_token: str) -> None:
     """Move `push_token` to this auth session, so that a device gets no pushes for an account that used it before."""
-    for condition, value in (
-        (col(AuthSession.push_token) == push_token, None),
-        (col(AuthSession.id) == auth_session_id, push_token),
-    ):
-        await context.db_session.exec(update(AuthSession).where(condition).values(push_token=value))
+    db_session = context.db_session
+    await db_session.exec(update(AuthSession).where(col(AuthSession.push_token) == push_token).values(push_token=None))
+    await db_session.exec(
+        update(AuthSession).where(col(AuthSession.id) == auth_session_id).values(push_token=push_token)
+    )
 
 
-def _match_unexpired(context: Context, account_id: UUID | None) -> tuple[ColumnElement[bool], ...]:
+def _build_unexpired_conditions(context: Context, account_id: UUID | None) -> tuple[ColumnElement[bool], ...]:
     return col(AuthSession.account_id) == account_id, col(AuthSession.expires_at) > context.now
 
 
-async def _revoke_where(context: Context, *conditions: ColumnElement[bool]) -> Sequence[UUID]:
+async def _revoke_matching_auth_sessions(context: Context, *conditions: ColumnElement[bool]) -> Sequence[UUID]:
     result = await context.db_session.exec(delete(AuthSession).where(*conditions).returning(col(AuthSession.id)))
     auth_session_ids: Sequence[UUID] = result.scalars().all()
     for auth_session_id in auth_session_ids:

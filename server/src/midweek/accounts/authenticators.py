@@ -1,7 +1,6 @@
 """A practitioner's second factor: the TOTP authenticator and the recovery codes."""
 
 import hashlib
-import secrets
 from uuid import UUID
 
 import pyotp
@@ -10,6 +9,7 @@ from pyotp.exceptions import OTPVerificationError
 from midweek.accounts.models import Authenticator
 from midweek.accounts.service import record_account_event
 from midweek.audit.models import AuditAction
+from midweek.core.codes import generate_code
 from midweek.core.context import Context
 from midweek.core.errors import InvalidCredentialsError
 
@@ -18,12 +18,10 @@ TOTP_DRIFT_STEPS = 1
 RECOVERY_CODE_COUNT = 10
 RECOVERY_CODE_GROUP_LENGTH = 5
 RECOVERY_CODE_LENGTH = 2 * RECOVERY_CODE_GROUP_LENGTH
-# Omits the look-alikes 0, O, 1, I and L.
-RECOVERY_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 
 
 async def get_authenticator(context: Context, account_id: UUID) -> Authenticator:
-    """To change the result, call `lock_account` first: the lock is what makes a code work only once."""
+    """To change the result, call `lock_account` first: the lock makes a code single-use."""
     return await context.db_session.get_one(Authenticator, account_id)
 
 
@@ -32,7 +30,7 @@ def build_totp_uri(totp_secret: str, email: str) -> str:
 
 
 async def verify_second_factor(context: Context, authenticator: Authenticator, code: str) -> None:
-    """Accept a TOTP code or a recovery code, and use it up."""
+    """Accept a TOTP code or a recovery code, and consume it."""
     if len(code) != RECOVERY_CODE_LENGTH:
         verify_totp_code(context, authenticator, code)
         return
@@ -62,10 +60,7 @@ def set_totp_secret(authenticator: Authenticator, totp_secret: str) -> None:
 
 def generate_recovery_codes(authenticator: Authenticator) -> list[str]:
     """Replace the recovery codes, and return the new ones formatted for display."""
-    codes = [
-        "".join(secrets.choice(RECOVERY_CODE_ALPHABET) for _ in range(RECOVERY_CODE_LENGTH))
-        for _ in range(RECOVERY_CODE_COUNT)
-    ]
+    codes = [generate_code(RECOVERY_CODE_LENGTH) for _ in range(RECOVERY_CODE_COUNT)]
     authenticator.recovery_code_hashes = [_hash_recovery_code(code) for code in codes]
     return [f"{code[:RECOVERY_CODE_GROUP_LENGTH]}-{code[RECOVERY_CODE_GROUP_LENGTH:]}" for code in codes]
 

@@ -23,8 +23,8 @@ IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 class ThrottlePolicy:
     """Limits on the attempts for a subject (an account or an email) within `window`.
 
-    `subject_and_ip_limit` is below `subject_limit`, so one stranger cannot use up the owner's attempts. `ip_limit` is
-    far above both, so an office behind one IP address keeps working.
+    A `subject_and_ip_limit` below `subject_limit` keeps one IP address from exhausting the owner's attempts.
+    `ip_limit` is far above both, so that many accounts can share one IP address.
     """
 
     name: str

@@ -13,7 +13,7 @@ from midweek.core.schemas import BoundedDate, Page
 from midweek.invitations.acceptance import redeem_code
 from midweek.invitations.schemas import ClientInvitationCreate, InvitationDetail, InvitationRedemption
 from midweek.invitations.service import create_invitation
-from midweek.links import service as link_service
+from midweek.links import queries as link_queries
 from midweek.links.access import authorize_record
 from midweek.links.schemas import CompanionLink
 from midweek.responses import submission
@@ -35,13 +35,13 @@ async def redeem_practitioner_code(
     context: RequestContext, account: CurrentAccount, body: InvitationRedemption
 ) -> CompanionLink:
     link = await redeem_code(context, account, body.code)
-    return await link_service.build_companion_link(context, link)
+    return await link_queries.build_companion_link(context, link)
 
 
 @router.get("/links")
 async def list_companion_links(context: RequestContext, client: CurrentClient) -> Page[CompanionLink]:
     """Return the caller's active links in one page, oldest first."""
-    return Page(items=await link_service.list_companion_links(context, client), next_cursor=None)
+    return Page(items=await link_queries.list_companion_links(context, client), next_cursor=None)
 
 
 @router.get("/slots")

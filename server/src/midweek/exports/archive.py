@@ -38,7 +38,8 @@ async def _read_chunk(chunks: AsyncIterator[bytes]) -> bytes | None:
     """Cancel only between reads: during one, stream_zip's thread iterates the members, so they cannot be closed."""
     await checkpoint()
     with CancelScope(shield=True):
-        return await anext(chunks, None)
+        chunk = await anext(chunks, None)
+    return chunk
 
 
 def _render_documents(record: ClientRecord) -> dict[str, bytes]:

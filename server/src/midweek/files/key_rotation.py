@@ -23,7 +23,7 @@ async def reencrypt_files(runtime: Runtime) -> int:
 async def _reencrypt_file(runtime: Runtime, storage_key: str) -> bool:
     file_storage = runtime.services.file_storage
     async with open_context(runtime) as context:
-        # The lock makes a concurrent deletion wait, so that the write cannot bring deleted bytes back.
+        # The lock makes a concurrent deletion wait, so that the write cannot restore deleted bytes.
         locked_file_id = await context.db_session.scalar(
             select(SharedFile.id).where(SharedFile.storage_key == storage_key).with_for_update()
         )

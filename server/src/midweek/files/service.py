@@ -39,7 +39,7 @@ async def store_file(context: Context, actor: Actor, link: AuthorizedLink, uploa
         )
         context.db_session.add(shared_file)
         await record_link_access(context, link, AuditAction.CREATE, "file", shared_file.id)
-        _announce_change(context, link, shared_file, is_deleted=False)
+        _publish_file_change(context, link, shared_file, is_deleted=False)
         await context.commit()
     except Exception:
         await discard_upload(context, storage_key)
@@ -81,9 +81,9 @@ async def delete_file(context: Context, link: AuthorizedLink, shared_file: Share
     await record_link_access(context, link, AuditAction.DELETE, "file", shared_file.id)
     # Before the commit: after a failure the row remains and the request can be repeated, so no bytes are orphaned.
     await context.services.file_storage.delete_file(shared_file.storage_key)
-    _announce_change(context, link, shared_file, is_deleted=True)
+    _publish_file_change(context, link, shared_file, is_deleted=True)
 
 
-def _announce_change(context: Context, link: AuthorizedLink, shared_file: SharedFile, *, is_deleted: bool) -> None:
+def _publish_file_change(context: Context, link: AuthorizedLink, shared_file: SharedFile, *, is_deleted: bool) -> None:
     event = FileChangedEvent(link_id=link.id, file_id=shared_file.id, is_deleted=is_deleted)
     emit_channel_event(context, link, "file:changed", event)

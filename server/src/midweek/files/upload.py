@@ -1,4 +1,4 @@
-"""Validates a file while its bytes stream past."""
+"""Validates a file while its bytes are streamed."""
 
 from collections.abc import AsyncIterable, AsyncIterator
 
@@ -20,7 +20,7 @@ class FileTooLargeError(RequestTooLargeError):
 
 
 class Upload:
-    """A file on its way in. `size_bytes` is final once `read_content` is exhausted."""
+    """An incoming file. `size_bytes` is final once `read_content` is exhausted."""
 
     def __init__(self, name: str, chunks: AsyncIterable[bytes]) -> None:
         if not 1 <= len(name) <= MAX_FILE_NAME_LENGTH:

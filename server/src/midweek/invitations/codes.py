@@ -1,17 +1,10 @@
 import re
-import secrets
 
-# Omits 0, 1, I, L and O, which look alike.
-CODE_ALPHABET = "ABCDEFGHJKMNPQRSTUVWXYZ23456789"
 CODE_LENGTH = 6
 QR_CODE_PREFIX = "midweek://invite/"
 
 # Phone keyboards can turn a hyphen into one of the dashes from U+2010 to U+2015.
 _SEPARATORS = re.compile(r"[\s\-\u2010-\u2015]")
-
-
-def generate_code() -> str:
-    return "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
 
 
 def normalize_code(typed_code: str) -> str:

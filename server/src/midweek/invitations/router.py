@@ -12,8 +12,8 @@ from midweek.invitations.schemas import (
     InvitationRedemption,
     PractitionerInvitationCreate,
 )
+from midweek.links.queries import build_link_detail
 from midweek.links.schemas import LinkDetail
-from midweek.links.service import build_link_detail
 
 router = APIRouter(prefix="/invitations", tags=["invitations"], dependencies=[Depends(get_current_practitioner)])
 

@@ -12,10 +12,11 @@ from midweek.accounts.models import Account, Client, Role
 from midweek.accounts.throttle import ThrottlePolicy, count_attempt
 from midweek.audit.models import AuditAction
 from midweek.audit.service import record_audit_event
+from midweek.core.codes import generate_code
 from midweek.core.context import Context
 from midweek.core.errors import ConflictError, NotFoundError
 from midweek.core.pagination import PageRequest, apply_keyset, build_page
-from midweek.invitations.codes import generate_code
+from midweek.invitations.codes import CODE_LENGTH
 from midweek.invitations.models import IS_PENDING, Invitation, InvitationStatus
 from midweek.invitations.schemas import InvitationDetail, InvitationPage
 from midweek.links.archived_invitations import is_archived_invitation
@@ -78,7 +79,7 @@ async def create_invitation(
         client_id=sender.id if sender.role is Role.CLIENT else None,
         invitee_email=invitee_email,
         invitee_name=invitee_name,
-        code=generate_code(),
+        code=generate_code(CODE_LENGTH),
         expires_at=context.now + INVITATION_LIFETIME,
         created_at=context.now,
     )

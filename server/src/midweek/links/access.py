@@ -81,16 +81,16 @@ ACTIVE_LINK_BY_CHANNEL_ID = _ACTIVE_LINKS.where(ClientLink.chat_channel_id == bi
 
 
 async def authorize_link(context: Context, actor: Actor, link_id: UUID, *, for_update: bool = False) -> AuthorizedLink:
-    return await _authorize(context, actor, _ACTIVE_LINK_BY_ID, "link", link_id, for_update=for_update)
+    return await _authorize_by_query(context, actor, _ACTIVE_LINK_BY_ID, "link", link_id, for_update=for_update)
 
 
 async def authorize_channel(context: Context, actor: Actor, channel_id: UUID) -> AuthorizedLink:
-    return await _authorize(context, actor, ACTIVE_LINK_BY_CHANNEL_ID, "channel", channel_id, for_update=False)
+    return await _authorize_by_query(context, actor, ACTIVE_LINK_BY_CHANNEL_ID, "channel", channel_id, for_update=False)
 
 
 async def authorize_link_restore(context: Context, practitioner: Practitioner, link_id: UUID) -> AuthorizedLink:
     """Authorize and lock a link whatever its status. Restoring is the only access to an archived link."""
-    return await _authorize(context, practitioner, _OWN_LINK_BY_ID, "link", link_id, for_update=True)
+    return await _authorize_by_query(context, practitioner, _OWN_LINK_BY_ID, "link", link_id, for_update=True)
 
 
 async def authorize_record(
@@ -99,7 +99,7 @@ async def authorize_record(
     """Authorize the link that the `model` row `record_id` belongs to, then load that row."""
     link_id = select(col(model.link_id)).where(col(model.id) == bindparam("resource_id")).scalar_subquery()
     query = _ACTIVE_LINKS.where(ClientLink.id == link_id)
-    link = await _authorize(context, actor, query, model.__tablename__, record_id, for_update=for_update)
+    link = await _authorize_by_query(context, actor, query, model.__tablename__, record_id, for_update=for_update)
     record = await context.db_session.get(model, record_id)
     if record is None:
         raise NotFoundError(model.__tablename__, record_id)
@@ -125,7 +125,7 @@ async def record_link_access(
     )
 
 
-async def _authorize(
+async def _authorize_by_query(
     context: Context, actor: Actor, query: LinkQuery, resource_type: str, resource_id: UUID, *, for_update: bool
 ) -> AuthorizedLink:
     if for_update:
@@ -139,12 +139,16 @@ async def _authorize(
 
 
 def _build_authorized_link(
-    actor: Actor, record: ClientLink, practitioner_time_zone: str, client_time_zone: str, is_practitioner_enabled: bool
+    actor: Actor,
+    record: ClientLink,
+    practitioner_time_zone: str,
+    client_time_zone: str,
+    is_practitioner_messaging_enabled: bool,
 ) -> AuthorizedLink:
     return AuthorizedLink(
         record=record,
         actor_id=actor.id,
         practitioner_time_zone=ZoneInfo(practitioner_time_zone),
         client_time_zone=ZoneInfo(client_time_zone),
-        is_messaging_enabled=is_practitioner_enabled and record.messaging_enabled,
+        is_messaging_enabled=is_practitioner_messaging_enabled and record.messaging_enabled,
     )

@@ -15,7 +15,7 @@ class LinkStatus(StrEnum):
 
 
 class ClientLink(SQLModel, table=True):
-    """Joins a practitioner and a client. A pair has one link for good, which is archived and restored.
+    """Joins a practitioner and a client. A pair has exactly one link, which is archived and restored.
 
     The session columns are as of their last edit; `advance_sessions` brings them up to date.
     """

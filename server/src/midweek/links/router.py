@@ -7,7 +7,7 @@ from midweek.assignments.service import pause_link_assignments
 from midweek.core.context import RequestContext
 from midweek.core.pagination import RequestedPage
 from midweek.core.schemas import Page
-from midweek.links import service
+from midweek.links import queries, service
 from midweek.links.access import authorize_link, authorize_link_restore
 from midweek.links.dependencies import PractitionerLink
 from midweek.links.models import LinkStatus
@@ -20,12 +20,12 @@ router = APIRouter(prefix="/links", tags=["links"])
 async def list_archived_links(
     context: RequestContext, practitioner: CurrentPractitioner, page_request: RequestedPage
 ) -> Page[ArchivedLink]:
-    return await service.list_archived_links(context, practitioner, page_request)
+    return await queries.list_archived_links(context, practitioner, page_request)
 
 
 @router.get("/{link_id}")
 async def get_link(context: RequestContext, link: PractitionerLink) -> LinkDetail:
-    return await service.get_link(context, link)
+    return await queries.get_link(context, link)
 
 
 @router.patch("/{link_id}")
@@ -40,4 +40,4 @@ async def update_link(
     await service.update_link(context, link, body)
     if body.status is LinkStatus.ARCHIVED:
         await pause_link_assignments(context, link)
-    return await service.build_link_detail(context, link)
+    return await queries.build_link_detail(context, link)

@@ -81,16 +81,18 @@ async def load_messages(
     context: Context, link: AuthorizedLink, first_sequence: int, last_sequence: int
 ) -> list[MessageDetail]:
     """Both bounds are inclusive."""
-    return await _load(context, link, _MESSAGES_IN_RANGE, first_sequence=first_sequence, last_sequence=last_sequence)
+    return await _query_messages(
+        context, link, _MESSAGES_IN_RANGE, first_sequence=first_sequence, last_sequence=last_sequence
+    )
 
 
 async def find_sent_message(context: Context, link: AuthorizedLink, message_id: UUID) -> MessageDetail | None:
     """Return the message that the link's actor sent to its channel as `message_id`."""
-    messages = await _load(context, link, _SENT_MESSAGE, sender_id=link.actor_id, message_id=message_id)
+    messages = await _query_messages(context, link, _SENT_MESSAGE, sender_id=link.actor_id, message_id=message_id)
     return messages[0] if messages else None
 
 
-async def _load(
+async def _query_messages(
     context: Context, link: AuthorizedLink, statement: Select[*AnyColumns], **parameters: object
 ) -> list[MessageDetail]:
     connection = await context.db_session.connection()

@@ -1,9 +1,10 @@
+"""Sends messages. Reading them is in `history`."""
+
 from collections.abc import Mapping
 from functools import partial
 from typing import Any
 
-from sqlalchemy import func
-from sqlmodel import col, select
+from sqlmodel import select
 
 from midweek.accounts.models import Role
 from midweek.audit.models import AuditAction
@@ -13,17 +14,14 @@ from midweek.files.models import SharedFile
 from midweek.links.access import AuthorizedLink, record_link_access
 from midweek.messages.history import find_sent_message
 from midweek.messages.insertion import Sender, insert_message
-from midweek.messages.models import Channel, Message
-from midweek.messages.schemas import MessageDetail, MessageSend, ReadReceiptEvent
-from midweek.notifications.channel_events import emit_channel_event
-from midweek.notifications.creation import announce_notification
+from midweek.messages.schemas import MessageDetail, MessageSend
+from midweek.notifications.creation import publish_notification
 from midweek.notifications.models import NotificationKind
-from midweek.notifications.service import mark_notifications_read
 from midweek.responses.models import Response
 
 
 async def try_send_text_message(context: Context, sender: Sender, request: MessageSend) -> MessageDetail | None:
-    """Send the usual message, new and only text, in one database round trip.
+    """Send a new message without an attachment or a quote in one database round trip.
 
     None means that nothing was stored. `send_message` handles every other case and explains refusals.
     """
@@ -48,12 +46,12 @@ async def try_send_text_message(context: Context, sender: Sender, request: Messa
         read_by=[],
         created_at=context.now,
     )
-    _announce_message(context, message, row)
+    _publish_message(context, message, row)
     return message
 
 
 async def send_message(context: Context, link: AuthorizedLink, request: MessageSend) -> MessageDetail:
-    """Commit and announce the message. A repeated `request.id` returns the stored message and announces nothing."""
+    """Commit and publish the message. A repeated `request.id` returns the stored message and publishes nothing."""
     # First, so that a retry after a lost acknowledgement succeeds even if a new message would be refused by now.
     if stored_message := await find_sent_message(context, link, request.id):
         await record_link_access(context, link, AuditAction.LIST, "message", stored_message.id)
@@ -67,11 +65,11 @@ async def send_message(context: Context, link: AuthorizedLink, request: MessageS
     if message is None:
         raise ConflictError(f"message id {request.id} is used in another channel, or link {link.id} has just closed")
     if row is not None:
-        _announce_message(context, message, row)
+        _publish_message(context, message, row)
     return message
 
 
-def _announce_message(context: Context, message: MessageDetail, row: Mapping[str, Any]) -> None:
+def _publish_message(context: Context, message: MessageDetail, row: Mapping[str, Any]) -> None:
     context.run_after_commit(
         partial(
             context.event_publisher.emit_to_channel,
@@ -82,7 +80,7 @@ def _announce_message(context: Context, message: MessageDetail, row: Mapping[str
         )
     )
     if message.sender_role is Role.CLIENT:
-        announce_notification(context, row, kind=NotificationKind.MESSAGE, ref_id=message.id)
+        publish_notification(context, row, kind=NotificationKind.MESSAGE, ref_id=message.id)
 
 
 def check_messaging_enabled(link: AuthorizedLink) -> None:
@@ -103,37 +101,3 @@ async def _check_content(context: Context, link: AuthorizedLink, request: Messag
     ):
         reason = f"link {link.id} has no response {request.response_id}"
         raise ValidationFailedError({"responseId": reason}, code="quoted_response_not_found")
-
-
-async def mark_messages_read(context: Context, link: AuthorizedLink, sequence: int) -> None:
-    """Record that the link's actor has read up to `sequence`, or up to the last message if that is lower."""
-    channel = await context.db_session.get(Channel, link.record.chat_channel_id, with_for_update=True)
-    if channel is None:
-        return
-    read_sequence = min(sequence, channel.last_sequence)
-    if read_sequence <= channel.get_read_sequence(link.actor_role):
-        return
-
-    unread_count = (
-        await context.db_session.exec(
-            select(func.count()).where(
-                col(Message.channel_id) == channel.id,
-                col(Message.sequence) > read_sequence,
-                col(Message.sender_id) != link.actor_id,
-            )
-        )
-    ).one()
-    channel.set_read_state(link.actor_role, read_sequence=read_sequence, unread_count=unread_count)
-    if link.actor_role is Role.PRACTITIONER and unread_count == 0:
-        await mark_notifications_read(
-            context, practitioner_id=link.actor_id, kind=NotificationKind.MESSAGE, source_id=link.id
-        )
-    await record_link_access(context, link, AuditAction.UPDATE, "channel", channel.id)
-    receipt = ReadReceiptEvent(
-        channel_id=channel.id,
-        link_id=link.id,
-        sequence=read_sequence,
-        reader_id=link.actor_id,
-        unread_message_count=unread_count,
-    )
-    emit_channel_event(context, link, "message:read", receipt)

@@ -1,4 +1,4 @@
-"""The two halves of creating a notification: the statement, which another can embed, and what follows its commit."""
+"""The statement that creates a notification, which another can embed, and the events that follow its commit."""
 
 from collections.abc import Mapping
 from functools import partial
@@ -19,7 +19,7 @@ AnyColumns = tuple[Any, ...]
 
 
 def build_notification_upsert(source: Select[*AnyColumns]) -> Select[*AnyColumns]:
-    """Return a statement that notifies for the row of `source` and selects what `announce_notification` needs.
+    """Return a statement that notifies for the row of `source` and selects what `publish_notification` needs.
 
     `source` selects `practitioner_id`, `link_id`, `kind`, `source_id` and `ref_id`. The statement takes the parameter
     `now`.
@@ -57,7 +57,7 @@ def build_notification_upsert(source: Select[*AnyColumns]) -> Select[*AnyColumns
     ).join_from(upserted, Practitioner, col(Practitioner.id) == upserted.c.practitioner_id)
 
 
-def announce_notification(
+def publish_notification(
     context: Context, row: Mapping[str, Any], *, kind: NotificationKind, ref_id: UUID, has_help_request: bool = False
 ) -> None:
     """After the commit, emit `notification:new`, and push if the practitioner's toggle is on."""

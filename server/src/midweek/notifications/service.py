@@ -5,7 +5,7 @@ from sqlmodel import col
 
 from midweek.core.context import Context
 from midweek.core.errors import NotFoundError
-from midweek.notifications.creation import announce_notification, build_notification_upsert
+from midweek.notifications.creation import build_notification_upsert, publish_notification
 from midweek.notifications.listing import IS_VISIBLE
 from midweek.notifications.models import Notification, NotificationKind
 
@@ -40,14 +40,14 @@ async def create_notification(
         },
     )
     row = dict(result.mappings().one())
-    announce_notification(context, row, kind=kind, ref_id=ref_id, has_help_request=has_help_request)
+    publish_notification(context, row, kind=kind, ref_id=ref_id, has_help_request=has_help_request)
 
 
 async def mark_notifications_read(
     context: Context, *, practitioner_id: UUID, kind: NotificationKind, source_id: UUID
 ) -> None:
     """Record that the practitioner opened `source_id`: a link's messages, a response or an invitation."""
-    await _mark_read_where(
+    await _mark_matching_notifications_read(
         context,
         practitioner_id,
         not_(col(Notification.read)),
@@ -57,15 +57,19 @@ async def mark_notifications_read(
 
 
 async def mark_all_notifications_read(context: Context, practitioner_id: UUID) -> None:
-    await _mark_read_where(context, practitioner_id, not_(col(Notification.read)))
+    await _mark_matching_notifications_read(context, practitioner_id, not_(col(Notification.read)))
 
 
 async def mark_notification_read(context: Context, practitioner_id: UUID, notification_id: UUID) -> None:
-    if not await _mark_read_where(context, practitioner_id, col(Notification.id) == notification_id, IS_VISIBLE):
+    if not await _mark_matching_notifications_read(
+        context, practitioner_id, col(Notification.id) == notification_id, IS_VISIBLE
+    ):
         raise NotFoundError("notification", notification_id)
 
 
-async def _mark_read_where(context: Context, practitioner_id: UUID, *conditions: ColumnElement[bool]) -> int:
+async def _mark_matching_notifications_read(
+    context: Context, practitioner_id: UUID, *conditions: ColumnElement[bool]
+) -> int:
     """Return the number of matching rows."""
     statement = update(Notification).where(col(Notification.practitioner_id) == practitioner_id, *conditions)
     result = await context.db_session.exec(statement.values(read=True).execution_options(synchronize_session=False))

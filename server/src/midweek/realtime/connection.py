@@ -49,14 +49,14 @@ class Connection:
     def disconnect_after(self, delay_seconds: float) -> None:
         """Replace the scheduled disconnection. Even with no delay, it follows the current event's acknowledgement."""
         self.cancel_disconnection()
-        self._expiry_task = asyncio.create_task(self._expire(delay_seconds))
+        self._expiry_task = asyncio.create_task(self._disconnect_at_expiry(delay_seconds))
 
     def cancel_disconnection(self) -> None:
-        # The task itself gets here through the disconnect handler, and must be allowed to finish.
+        # The task itself calls this through the disconnect handler, and must be allowed to finish.
         if self._expiry_task and self._expiry_task is not asyncio.current_task():
             self._expiry_task.cancel()
 
-    async def _expire(self, delay_seconds: float) -> None:
+    async def _disconnect_at_expiry(self, delay_seconds: float) -> None:
         if delay_seconds > EXPIRY_WARNING_SECONDS:
             await asyncio.sleep(delay_seconds - EXPIRY_WARNING_SECONDS)
             await self._socket_server.emit("token:expiring", {}, to=self._socket_id, ignore_queue=True)

@@ -14,6 +14,7 @@ from midweek.core.errors import UnauthorizedError
 from midweek.core.schemas import ApiModel
 from midweek.core.validation import convert_validation_errors
 from midweek.links.access import AuthorizedLink, authorize_channel
+from midweek.messages import read_receipts
 from midweek.messages import service as messages_service
 from midweek.messages.schemas import ChannelReference, MessageRead, MessageSend, TypingEvent
 from midweek.realtime.connection import Connection
@@ -63,7 +64,7 @@ async def send_message(event: SocketEvent) -> Acknowledgement:
 async def mark_messages_read(event: SocketEvent) -> Acknowledgement:
     request = event.parse_payload(MessageRead)
     link = await event.authorize_channel(request.channel_id)
-    await messages_service.mark_messages_read(event.context, link, request.sequence)
+    await read_receipts.mark_messages_read(event.context, link, request.sequence)
     return {}
 
 

@@ -18,7 +18,7 @@ LIBRARY_DIRECTORY = Path(__file__).parent / "library"
 
 
 class InvalidTemplateFileError(Exception):
-    pass
+    """A file of the library is not valid YAML, or not a valid template."""
 
 
 class BuiltinTemplate(VersionContent):

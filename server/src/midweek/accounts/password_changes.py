@@ -1,20 +1,14 @@
-"""Changes to an account's password, authenticator and recovery codes."""
+"""The reset and the change of an account's password."""
 
 from uuid import UUID
 
-import pyotp
-
-from midweek.accounts.attempts import RESET_CODE_POLICY, SECOND_FACTOR_POLICY, guard_attempt
+from midweek.accounts.attempts import RESET_CODE_POLICY, guard_attempt
 from midweek.accounts.auth_sessions import revoke_all_auth_sessions
 from midweek.accounts.authentication import AuthenticatedAccount
 from midweek.accounts.authenticators import (
-    build_totp_uri,
-    generate_recovery_codes,
     get_authenticator,
     restart_enrollment,
-    set_totp_secret,
     verify_second_factor,
-    verify_totp_code,
 )
 from midweek.accounts.challenges import (
     consume_challenge,
@@ -27,11 +21,11 @@ from midweek.accounts.challenges import (
 )
 from midweek.accounts.models import ChallengePurpose, Role
 from midweek.accounts.passwords import refuse_common_password
-from midweek.accounts.schemas import AccountRequest, CodeRequest, EnrollmentResponse, ResetPasswordRequest
+from midweek.accounts.schemas import AccountRequest, ResetPasswordRequest
 from midweek.accounts.service import find_account, lock_account, record_account_event
 from midweek.audit.models import AuditAction
 from midweek.core.context import Context
-from midweek.core.errors import ChallengeExpiredError, InvalidCredentialsError, NotFoundError
+from midweek.core.errors import InvalidCredentialsError
 
 
 async def start_password_reset(context: Context, request: AccountRequest) -> str:
@@ -78,7 +72,7 @@ async def _verify_reset_second_factor(context: Context, account_id: UUID, code: 
 
 async def change_password(context: Context, account: AuthenticatedAccount, new_password: str) -> None:
     """End every auth session but the caller's."""
-    await context.commit()  # Frees the connection during hashing.
+    await context.commit()  # Returns the connection to the pool during hashing.
     password_hash = await _hash_new_password(context, new_password)
     await _replace_password(
         context, account.id, password_hash, AuditAction.CHANGE_PASSWORD, kept_auth_session_id=account.auth_session_id
@@ -103,51 +97,3 @@ async def _replace_password(
     await delete_account_challenges(context, account_id)
     await revoke_all_auth_sessions(context, account_id, except_id=kept_auth_session_id)
     await record_account_event(context, account_id, action)
-
-
-async def replace_recovery_codes(context: Context, account_id: UUID) -> list[str]:
-    await lock_account(context, account_id)
-    await record_account_event(context, account_id, AuditAction.REPLACE_RECOVERY_CODES)
-    return generate_recovery_codes(await get_authenticator(context, account_id))
-
-
-def start_authenticator_replacement(context: Context, account: AuthenticatedAccount) -> EnrollmentResponse:
-    """The current authenticator keeps working until the new one is confirmed."""
-    totp_secret = pyotp.random_base32()
-    _, token = create_challenge(
-        context,
-        ChallengePurpose.REPLACE_AUTHENTICATOR,
-        account.role,
-        account.email,
-        account_id=account.id,
-        totp_secret=totp_secret,
-    )
-    return EnrollmentResponse(challenge_token=token, totp_uri=build_totp_uri(totp_secret, account.email))
-
-
-async def complete_authenticator_replacement(context: Context, account_id: UUID, request: CodeRequest) -> None:
-    challenge = await get_challenge(
-        context, request.challenge_token, (ChallengePurpose.REPLACE_AUTHENTICATOR, Role.PRACTITIONER)
-    )
-    if challenge.account_id != account_id:
-        raise ChallengeExpiredError(f"challengeToken is not for account {account_id}")
-    assert challenge.totp_secret, "a replacement challenge has a totp_secret"
-    action = AuditAction.REPLACE_AUTHENTICATOR
-    async with guard_attempt(context, SECOND_FACTOR_POLICY, str(account_id), account_id, action):
-        await consume_challenge(context, challenge)
-        authenticator = await get_authenticator(context, account_id)
-        set_totp_secret(authenticator, challenge.totp_secret)
-        verify_totp_code(context, authenticator, request.code)
-        await record_account_event(context, account_id, action)
-
-
-async def reset_mfa(context: Context, email: str) -> None:
-    """Sign the practitioner out everywhere. The next sign-in, with the password, enrolls a new authenticator."""
-    account = await find_account(context, Role.PRACTITIONER, email)
-    if account is None:
-        raise NotFoundError("practitioner")
-    await lock_account(context, account.id)
-    restart_enrollment(await get_authenticator(context, account.id))
-    await delete_account_challenges(context, account.id)
-    await revoke_all_auth_sessions(context, account.id)
-    await record_account_event(context, account.id, AuditAction.RESET_MFA)

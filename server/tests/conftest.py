@@ -115,10 +115,10 @@ def app(shared_api, runtime):
 
 @pytest.fixture
 def create_http_client(app):
-    def create_client_at(ip_address):
+    def create_client_at_ip_address(ip_address):
         return httpx.AsyncClient(transport=httpx.ASGITransport(app, client=(ip_address, 0)), base_url="http://midweek")
 
-    return create_client_at
+    return create_client_at_ip_address
 
 
 @pytest.fixture

@@ -7,7 +7,8 @@ import httpx
 import pytest
 
 from midweek.core.clock import SystemClock
-from tests.support.messaging import WAIT_TIMEOUT_SECONDS, Chat
+from tests.support.messaging import Chat
+from tests.support.waiting import WAIT_TIMEOUT_SECONDS
 from tests_cluster.processes import RedisProcess, ServerProcess
 
 pytest_plugins = ["tests.conftest"]
@@ -72,7 +73,7 @@ async def chat(link, servers, http_clients, connect_socket, redis_process):
         practitioner_socket=await connect_socket(link.practitioner, url=servers[0].url),
         client_socket=await connect_socket(link.client, url=servers[1].url),
     )
-    await chat.practitioner_socket.join(link)
-    await chat.client_socket.join(link)
+    await chat.practitioner_socket.join_channel(link)
+    await chat.client_socket.join_channel(link)
     await redis_process.wait_for_subscribers(2)
     return chat

@@ -9,7 +9,7 @@ from dataclasses import dataclass
 import asyncpg
 
 from tests.support.database import execute_sql
-from tests.support.messaging import POLL_INTERVAL_SECONDS, WAIT_TIMEOUT_SECONDS
+from tests.support.waiting import POLL_INTERVAL_SECONDS, WAIT_TIMEOUT_SECONDS
 from tests_cluster.processes import RedisProcess, ServerProcess
 from tests_cluster.tcp_proxy import TcpProxy
 

@@ -8,7 +8,7 @@ import subprocess
 import redis.asyncio as redis
 
 from tests.support.commands import COMMAND_PATH
-from tests.support.messaging import POLL_INTERVAL_SECONDS, WAIT_TIMEOUT_SECONDS, wait_until
+from tests.support.waiting import POLL_INTERVAL_SECONDS, WAIT_TIMEOUT_SECONDS, wait_until
 
 HOST = "127.0.0.1"
 SOCKETIO_CHANNEL = "socketio"

@@ -145,7 +145,7 @@ async def test_every_item_is_stored_once_and_in_order(
         if batch.sent_count is None:
             assert batch.fault.expected_outcome in outcomes, f"fault {batch.fault.name!r} hit no item in flight"
 
-    assert await remote_socket.join(links[0]) == {}
+    assert await remote_socket.join_channel(links[0]) == {}
     await deployment.redis_process.wait_for_subscribers(2)
     await headless_app.enqueue_items([Item("message", links[0], "after the faults")])
     assert (await remote_socket.wait_for_payload("message:new"))["text"] == "after the faults"

@@ -1,26 +1,27 @@
 import asyncio
 from uuid import uuid4
 
-from tests.support.messaging import PDF_CONTENT, list_messages, upload_file
+from tests.support.files import PDF_CONTENT, upload_file
+from tests.support.messaging import list_messages
 
 
 async def test_message_reaches_the_other_process(chat):
-    ack = await chat.practitioner_socket.send(chat.link)
+    ack = await chat.practitioner_socket.send_message(chat.link)
 
     assert await chat.client_socket.wait_for_payload("message:new") == ack["message"]
 
 
 async def test_read_receipt_reaches_the_other_process(chat):
-    await chat.client_socket.send(chat.link)
+    await chat.client_socket.send_message(chat.link)
 
-    await chat.practitioner_socket.read(chat.link, 1)
+    await chat.practitioner_socket.send_read_receipt(chat.link, 1)
 
     receipt = await chat.client_socket.wait_for_payload("message:read")
     assert (receipt["sequence"], receipt["readerId"]) == (1, str(chat.link.practitioner.id))
 
 
 async def test_notification_reaches_the_other_process(chat):
-    response = await chat.link.check_in()
+    response = await chat.link.submit_check_in()
 
     notification = await chat.practitioner_socket.wait_for_payload("notification:new")
 
@@ -31,7 +32,7 @@ async def test_one_id_sent_to_both_processes_stores_one_message(chat, connect_so
     sockets = [await connect_socket(chat.link.client, url=server.url) for server in servers * 5]
     message_id = str(uuid4())
 
-    acks = await asyncio.gather(*(socket.send(chat.link, id=message_id) for socket in sockets))
+    acks = await asyncio.gather(*(socket.send_message(chat.link, id=message_id) for socket in sockets))
 
     [message] = await list_messages(chat.link.client, chat.link)
     assert acks == [{"message": message}] * 10
@@ -51,15 +52,15 @@ async def test_sign_out_closes_only_that_auth_sessions_socket_on_the_other_proce
     await chat.link.practitioner.post("/auth/logout")
 
     await remote_socket.wait_for_disconnection()
-    assert await chat.client_socket.join(chat.link) == {}
+    assert await chat.client_socket.join_channel(chat.link) == {}
 
 
 async def test_archiving_closes_the_room_on_the_other_process(chat, connect_socket, servers):
     remote_socket = await connect_socket(chat.link.practitioner, url=servers[1].url)
-    await chat.link.update(status="archived")
-    await chat.link.update(status="active")
+    await chat.link.update_fields(status="archived")
+    await chat.link.update_fields(status="active")
 
-    await chat.practitioner_socket.send(chat.link)
+    await chat.practitioner_socket.send_message(chat.link)
 
     await remote_socket.wait_for_payload("message:new")
     assert await chat.client_socket.list_payloads("message:new") == []

@@ -9,7 +9,7 @@ from tests.support.auth_flows import WRONG_PASSWORD
 
 @pytest.fixture
 def insert_link(runtime, practitioner, create_client):
-    async def insert_link_named(display_name, status=LinkStatus.ACTIVE):
+    async def insert_named_link(display_name, status=LinkStatus.ACTIVE):
         client = await create_client()
         async with open_context(runtime) as context:
             link = ClientLink(
@@ -22,7 +22,7 @@ def insert_link(runtime, practitioner, create_client):
             context.db_session.add(link)
         return link
 
-    return insert_link_named
+    return insert_named_link
 
 
 async def record_access(practitioner, action, link):

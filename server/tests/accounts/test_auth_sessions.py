@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.auth_flows import get_error
+from tests.support.accounts import register_push_token
+from tests.support.api import read_error
 from tests.support.database import execute_sql
 
 
@@ -45,18 +46,26 @@ async def test_successor_that_a_retry_replaced_revokes_the_auth_session(auth_flo
 
     response = await auth_flows.refresh_tokens(lost_tokens)
 
-    assert get_error(response) == (401, "unauthorized")
+    assert read_error(response) == (401, "unauthorized")
     assert (await auth_flows.get_profile(retried_tokens)).status_code == 401
 
 
-async def test_replay_of_an_older_refresh_token_revokes_the_auth_session(auth_flows, event_publisher, tokens):
+async def test_replay_of_an_older_refresh_token_revokes_the_auth_session(auth_flows, tokens):
     second_tokens = (await auth_flows.refresh_tokens(tokens)).json()
     third_tokens = (await auth_flows.refresh_tokens(second_tokens)).json()
 
     response = await auth_flows.refresh_tokens(tokens)
 
-    assert get_error(response) == (401, "unauthorized")
+    assert read_error(response) == (401, "unauthorized")
     assert (await auth_flows.refresh_tokens(third_tokens)).status_code == 401
+
+
+async def test_replay_of_an_older_refresh_token_disconnects_the_sockets(auth_flows, event_publisher, tokens):
+    second_tokens = (await auth_flows.refresh_tokens(tokens)).json()
+    await auth_flows.refresh_tokens(second_tokens)
+
+    await auth_flows.refresh_tokens(tokens)
+
     assert len(event_publisher.disconnected_auth_session_ids) == 1
 
 
@@ -101,8 +110,8 @@ async def test_devices_are_listed_newest_first(auth_flows, clock, practitioner, 
 async def test_remote_sign_out_refuses_the_devices_next_request(auth_flows, practitioner, tokens):
     await revoke_other_device(practitioner)
 
-    assert get_error(await auth_flows.get_profile(tokens)) == (401, "unauthorized")
-    assert get_error(await auth_flows.refresh_tokens(tokens)) == (401, "unauthorized")
+    assert read_error(await auth_flows.get_profile(tokens)) == (401, "unauthorized")
+    assert read_error(await auth_flows.refresh_tokens(tokens)) == (401, "unauthorized")
 
 
 async def test_remote_sign_out_disconnects_the_devices_sockets(event_publisher, practitioner, tokens):
@@ -114,12 +123,12 @@ async def test_remote_sign_out_disconnects_the_devices_sockets(event_publisher, 
 async def test_another_accounts_device_cannot_be_signed_out(practitioner, client):
     response = await practitioner.delete(f"/auth/sessions/{client.auth_session_id}")
 
-    assert get_error(response) == (404, "not_found")
+    assert read_error(response) == (404, "not_found")
     assert (await client.get("/companion/me")).status_code == 200
 
 
 async def test_push_token_ends_with_its_auth_session(practitioner):
-    await practitioner.put("/me/push-token", json={"token": "device-1"})
+    await register_push_token(practitioner, "device-1")
     push_tokens_before = await read_push_tokens(practitioner)
 
     await practitioner.post("/auth/logout")
@@ -129,8 +138,8 @@ async def test_push_token_ends_with_its_auth_session(practitioner):
 
 async def test_push_token_moves_to_the_account_that_registered_it_last(practitioner, create_practitioner):
     other_practitioner = await create_practitioner()
-    await practitioner.put("/me/push-token", json={"token": "device-1"})
+    await register_push_token(practitioner, "device-1")
 
-    await other_practitioner.put("/me/push-token", json={"token": "device-1"})
+    await register_push_token(other_practitioner, "device-1")
 
     assert (await read_push_tokens(practitioner), await read_push_tokens(other_practitioner)) == ([], ["device-1"])

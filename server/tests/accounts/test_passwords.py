@@ -1,7 +1,7 @@
 import pytest
 
 from midweek.accounts.passwords import BcryptPasswordHasher
-from tests.support.auth_flows import get_error
+from tests.support.api import read_error
 
 LONG_PASSWORD = ("violet tractor on a pier, " * 5)[:128]
 
@@ -15,7 +15,7 @@ async def test_password_has_12_to_128_characters(auth_flows, length, expected_st
 
 @pytest.mark.parametrize("password", ["password1234", "Password123!", "123456789012", "a" * 128, "qwertyuiop123"])
 async def test_common_password_is_refused(auth_flows, password):
-    assert get_error(await auth_flows.sign_up(password=password)) == (422, "password_too_common")
+    assert read_error(await auth_flows.sign_up(password=password)) == (422, "password_too_common")
 
 
 async def test_password_is_not_truncated(password_hasher):

@@ -2,6 +2,8 @@ import json
 
 import pytest
 
+from tests.support.api import JSON_HEADERS
+
 
 async def test_profile_step_completes_the_profile(create_practitioner):
     practitioner = await create_practitioner(display_name="", credential=None)
@@ -58,7 +60,7 @@ async def test_display_name_limit_counts_code_points(practitioner):
 async def test_invalid_field_is_named_and_changes_nothing(practitioner, name, value):
     body = json.dumps({"messagingEnabled": False, name: value})
 
-    response = await practitioner.patch("/me", content=body, headers={"Content-Type": "application/json"})
+    response = await practitioner.patch("/me", content=body, headers=JSON_HEADERS)
 
     assert (response.status_code, list(response.json()["fields"])) == (422, [name])
     assert (await practitioner.get("/me")).json()["messagingEnabled"] is True

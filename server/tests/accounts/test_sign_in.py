@@ -6,7 +6,8 @@ import pyotp
 import pytest
 from passlib.handlers.bcrypt import bcrypt_sha256
 
-from tests.support.auth_flows import WRONG_CODE, WRONG_PASSWORD, get_error
+from tests.support.api import read_error
+from tests.support.auth_flows import WRONG_CODE, WRONG_PASSWORD
 from tests.support.database import record_statements
 
 
@@ -34,7 +35,7 @@ async def test_client_signs_in_with_the_password_and_an_emailed_code(auth_flows,
 async def test_wrong_emailed_code_is_refused(auth_flows, client):
     challenge = await auth_flows.log_in(client.email, role="client")
 
-    assert get_error(await auth_flows.send_mfa_code(challenge, WRONG_CODE)) == (401, "invalid_credentials")
+    assert read_error(await auth_flows.send_mfa_code(challenge, WRONG_CODE)) == (401, "invalid_credentials")
 
 
 async def test_practitioner_cannot_get_an_emailed_code_instead_of_totp(auth_flows, practitioner):
@@ -42,18 +43,18 @@ async def test_practitioner_cannot_get_an_emailed_code_instead_of_totp(auth_flow
 
     response = await auth_flows.answer_challenge("/auth/email/resend", challenge)
 
-    assert get_error(response) == (401, "challenge_expired")
+    assert read_error(response) == (401, "challenge_expired")
 
 
 async def test_password_does_not_sign_in_to_the_other_role(auth_flows, client):
-    assert get_error(await auth_flows.log_in(client.email, role="practitioner")) == (401, "invalid_credentials")
+    assert read_error(await auth_flows.log_in(client.email, role="practitioner")) == (401, "invalid_credentials")
 
 
 async def test_unknown_email_and_wrong_password_get_the_same_reply(auth_flows, practitioner):
     wrong_password = await auth_flows.log_in(practitioner.email, WRONG_PASSWORD)
     unknown_email = await auth_flows.log_in("nobody@example.com", WRONG_PASSWORD)
 
-    assert get_error(wrong_password) == (401, "invalid_credentials")
+    assert read_error(wrong_password) == (401, "invalid_credentials")
     assert unknown_email.content == wrong_password.content
 
 
@@ -95,7 +96,7 @@ async def test_totp_code_used_twice_is_refused(auth_flows, practitioner):
 
     response = await auth_flows.send_mfa_code(await auth_flows.log_in(practitioner.email), practitioner.get_totp_code())
 
-    assert get_error(response) == (401, "invalid_credentials")
+    assert read_error(response) == (401, "invalid_credentials")
 
 
 async def test_totp_code_sent_concurrently_is_accepted_once(auth_flows, practitioner):
@@ -137,7 +138,7 @@ async def test_challenge_token_expires_after_ten_minutes(auth_flows, clock, prac
 
     response = await auth_flows.send_mfa_code(challenge, practitioner.get_totp_code())
 
-    assert get_error(response) == (401, "challenge_expired")
+    assert read_error(response) == (401, "challenge_expired")
 
 
 async def test_challenge_token_is_not_an_access_token(auth_flows, practitioner):
@@ -145,4 +146,4 @@ async def test_challenge_token_is_not_an_access_token(auth_flows, practitioner):
 
     response = await auth_flows.get_profile({"accessToken": challenge.json()["challengeToken"]})
 
-    assert get_error(response) == (401, "unauthorized")
+    assert read_error(response) == (401, "unauthorized")

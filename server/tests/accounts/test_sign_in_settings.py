@@ -1,4 +1,5 @@
-from tests.support.auth_flows import NEW_PASSWORD, WRONG_CODE, get_error
+from tests.support.api import read_error
+from tests.support.auth_flows import NEW_PASSWORD, WRONG_CODE
 
 
 async def post_reauthenticated(actor, path, **fields):
@@ -33,7 +34,7 @@ async def test_password_change_signs_out_only_the_other_devices(auth_flows, prac
 async def test_password_change_refuses_a_common_password(practitioner):
     response = await post_reauthenticated(practitioner, "/auth/password/change", newPassword="password1234")
 
-    assert get_error(response) == (422, "password_too_common")
+    assert read_error(response) == (422, "password_too_common")
 
 
 async def test_new_recovery_codes_replace_the_old_ones(auth_flows, practitioner):
@@ -46,7 +47,7 @@ async def test_new_recovery_codes_replace_the_old_ones(auth_flows, practitioner)
 
 
 async def test_client_has_no_recovery_codes(client):
-    assert get_error(await post_reauthenticated(client, "/auth/recovery-codes")) == (403, "forbidden")
+    assert read_error(await post_reauthenticated(client, "/auth/recovery-codes")) == (403, "forbidden")
 
 
 async def test_confirmed_authenticator_replaces_the_old_one(auth_flows, clock, practitioner):
@@ -64,7 +65,7 @@ async def test_old_authenticator_works_until_the_new_one_is_confirmed(auth_flows
 
     response = await confirm_authenticator(practitioner, enrollment, WRONG_CODE)
 
-    assert get_error(response) == (401, "invalid_credentials")
+    assert read_error(response) == (401, "invalid_credentials")
     assert await get_sign_in_status(auth_flows, practitioner, practitioner.get_totp_code()) == 200
 
 
@@ -74,4 +75,4 @@ async def test_another_practitioner_cannot_confirm_the_replacement(auth_flows, p
 
     response = await confirm_authenticator(await create_practitioner(), enrollment, code)
 
-    assert get_error(response) == (401, "challenge_expired")
+    assert read_error(response) == (401, "challenge_expired")

@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.support.auth_flows import EMAIL, NEW_PASSWORD, WRONG_CODE, get_error
+from tests.support.api import read_error
+from tests.support.auth_flows import EMAIL, NEW_PASSWORD, WRONG_CODE
 from tests.support.database import execute_sql
 
 
@@ -32,7 +33,7 @@ async def test_client_sign_up_completes_with_the_emailed_code(auth_flows, mailer
 async def test_no_account_exists_before_the_email_is_confirmed(auth_flows):
     await auth_flows.sign_up()
 
-    assert get_error(await auth_flows.log_in()) == (401, "invalid_credentials")
+    assert read_error(await auth_flows.log_in()) == (401, "invalid_credentials")
 
 
 async def test_practitioner_cannot_skip_enrollment_with_the_emailed_code(auth_flows, mailer):
@@ -40,7 +41,7 @@ async def test_practitioner_cannot_skip_enrollment_with_the_emailed_code(auth_fl
 
     response = await auth_flows.send_mfa_code(challenge, mailer.get_last_code())
 
-    assert get_error(response) == (401, "challenge_expired")
+    assert read_error(response) == (401, "challenge_expired")
 
 
 async def test_interrupted_enrollment_resumes_at_the_next_sign_in(auth_flows):
@@ -74,7 +75,7 @@ async def test_sign_up_with_a_registered_email_cannot_be_confirmed(auth_flows, p
 
     response = await auth_flows.verify_email(challenge, code)
 
-    assert get_error(response) == (401, "invalid_credentials")
+    assert read_error(response) == (401, "invalid_credentials")
 
 
 async def test_sign_up_with_a_registered_email_keeps_the_owners_password(auth_flows, practitioner):
@@ -84,7 +85,7 @@ async def test_sign_up_with_a_registered_email_keeps_the_owners_password(auth_fl
     assert (await auth_flows.log_in(practitioner.email)).status_code == 200
 
 
-async def test_owner_can_sign_up_after_a_stranger_used_the_email(auth_flows):
+async def test_owner_can_sign_up_after_another_person_used_the_email(auth_flows):
     await auth_flows.sign_up(password=NEW_PASSWORD)
 
     await auth_flows.enroll_practitioner()
@@ -141,7 +142,7 @@ async def test_resend_ends_the_previous_challenge(auth_flows, mailer):
 
     await auth_flows.answer_challenge("/auth/email/resend", challenge)
 
-    assert get_error(await auth_flows.verify_email(challenge, code)) == (401, "challenge_expired")
+    assert read_error(await auth_flows.verify_email(challenge, code)) == (401, "challenge_expired")
 
 
 async def test_failed_resend_keeps_the_previous_challenge(auth_flows, mailer):
@@ -164,4 +165,4 @@ async def test_resend_for_a_registered_email_mails_no_code(auth_flows, mailer, p
 async def test_unavailable_mail_server_gives_a_clear_error(auth_flows, mailer):
     mailer.is_available = False
 
-    assert get_error(await auth_flows.sign_up()) == (503, "mail_unavailable")
+    assert read_error(await auth_flows.sign_up()) == (503, "mail_unavailable")

@@ -4,18 +4,17 @@ from dataclasses import replace
 
 import pytest
 
-from midweek.accounts.cleanup import delete_expired_rows
 from midweek.accounts.throttle import ThrottlePolicy, count_attempt, throttle_failures
 from midweek.core.context import create_runtime, open_context
 from midweek.core.errors import RateLimitedError
-from tests.support.auth_flows import WRONG_CODE, WRONG_PASSWORD, get_error
-from tests.support.database import execute_sql
+from tests.support.api import read_error
+from tests.support.auth_flows import WRONG_CODE, WRONG_PASSWORD
 
 POLICY = ThrottlePolicy("example", subject_and_ip_limit=1, subject_limit=2, ip_limit=3)
 
 
 @pytest.fixture
-def get_flows_at(auth_flows, create_http_client):
+def create_auth_flows(auth_flows, create_http_client):
     return lambda ip_address: replace(auth_flows, http_client=create_http_client(ip_address))
 
 
@@ -45,7 +44,7 @@ async def test_throttled_sign_in_says_when_to_retry(auth_flows, clock, practitio
 
     response = await auth_flows.log_in(practitioner.email)
 
-    assert (get_error(response), response.headers["Retry-After"]) == ((429, "rate_limited"), "600")
+    assert (read_error(response), response.headers["Retry-After"]) == ((429, "rate_limited"), "600")
 
 
 async def test_throttle_ends_with_its_window(auth_flows, clock, practitioner):
@@ -62,23 +61,23 @@ async def test_concurrent_guesses_cannot_exceed_the_limit(auth_flows, practition
     assert Counter(response.status_code for response in responses) == {401: 10, 429: 15}
 
 
-async def test_one_strangers_guesses_do_not_block_the_owner(auth_flows, get_flows_at, practitioner):
-    await guess_passwords(get_flows_at("198.51.100.1"), practitioner.email, 40)
+async def test_guesses_from_one_ip_address_do_not_block_the_owner(auth_flows, create_auth_flows, practitioner):
+    await guess_passwords(create_auth_flows("198.51.100.1"), practitioner.email, 40)
 
     assert (await auth_flows.log_in(practitioner.email)).status_code == 200
 
 
-async def test_guesses_from_many_addresses_block_all_but_a_signed_in_one(auth_flows, get_flows_at, practitioner):
+async def test_guesses_from_many_addresses_block_all_but_a_signed_in_one(auth_flows, create_auth_flows, practitioner):
     await auth_flows.sign_in(practitioner)
 
     for index in range(3):
-        await guess_passwords(get_flows_at(f"198.51.100.{index}"), practitioner.email, 10)
+        await guess_passwords(create_auth_flows(f"198.51.100.{index}"), practitioner.email, 10)
 
-    assert (await get_flows_at("198.51.100.9").log_in(practitioner.email)).status_code == 429
+    assert (await create_auth_flows("198.51.100.9").log_in(practitioner.email)).status_code == 429
     assert (await auth_flows.log_in(practitioner.email)).status_code == 200
 
 
-async def test_colleague_at_the_same_address_is_not_blocked(auth_flows, practitioner):
+async def test_another_account_at_the_same_address_is_not_blocked(auth_flows, practitioner):
     await guess_passwords(auth_flows, "colleague@example.com", 11)
 
     assert (await auth_flows.log_in(practitioner.email)).status_code == 200
@@ -153,21 +152,7 @@ async def test_addresses_of_one_ipv6_network_share_a_counter(runtime):
 async def test_limit_holds_across_runtimes(runtime, settings, services, event_publisher):
     other_runtime = create_runtime(settings, services, event_publisher)
 
-    results = [await is_attempt_allowed(each, "a", "198.51.100.1") for each in (runtime, other_runtime)]
+    results = [await is_attempt_allowed(each_runtime, "a", "198.51.100.1") for each_runtime in (runtime, other_runtime)]
 
     await other_runtime.engine.dispose()
     assert results == [True, False]
-
-
-@pytest.mark.parametrize(("age_minutes", "expected_row_counts"), [(9, [1, 3, 1]), (14 * 24 * 60, [0, 0, 0])])
-async def test_cleanup_deletes_only_expired_rows(
-    auth_flows, clock, database_url, practitioner, runtime, age_minutes, expected_row_counts
-):
-    await auth_flows.log_in(practitioner.email)
-    clock.advance_time(minutes=age_minutes)
-
-    async with open_context(runtime) as context:
-        await delete_expired_rows(context)
-
-    tables = ("challenge", "throttle_counter", "auth_session")
-    assert [len(await execute_sql(database_url, f"SELECT FROM {table}")) for table in tables] == expected_row_counts

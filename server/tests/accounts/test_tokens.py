@@ -4,7 +4,8 @@ import jwt
 import pytest
 
 from tests.support.accounts import PASSWORD
-from tests.support.auth_flows import WRONG_PASSWORD, get_error
+from tests.support.api import read_error
+from tests.support.auth_flows import WRONG_PASSWORD
 from tests.support.database import record_statements
 
 
@@ -17,7 +18,7 @@ def sign_claims(claims, secret):
 
 
 async def test_request_without_a_token_is_unauthorized(http_client):
-    assert get_error(await http_client.get("/me")) == (401, "unauthorized")
+    assert read_error(await http_client.get("/me")) == (401, "unauthorized")
 
 
 @pytest.mark.parametrize(("age_seconds", "expected_status"), [(599, 200), (600, 401)])
@@ -32,7 +33,7 @@ async def test_access_token_lasts_ten_minutes(auth_flows, clock, practitioner, a
 async def test_token_signed_with_another_secret_is_refused(auth_flows, practitioner):
     tokens = sign_claims(read_claims(practitioner.access_token), secrets.token_urlsafe(32))
 
-    assert get_error(await auth_flows.get_profile(tokens)) == (401, "unauthorized")
+    assert read_error(await auth_flows.get_profile(tokens)) == (401, "unauthorized")
 
 
 async def test_token_without_an_expiry_is_refused(auth_flows, practitioner, settings):
@@ -41,27 +42,27 @@ async def test_token_without_an_expiry_is_refused(auth_flows, practitioner, sett
 
     response = await auth_flows.get_profile(sign_claims(claims, settings.jwt_secret.get_secret_value()))
 
-    assert get_error(response) == (401, "unauthorized")
+    assert read_error(response) == (401, "unauthorized")
 
 
 async def test_refresh_token_is_not_an_access_token(auth_flows, practitioner):
     tokens = await auth_flows.sign_in(practitioner)
 
-    assert get_error(await auth_flows.get_profile({"accessToken": tokens["refreshToken"]})) == (401, "unauthorized")
+    assert read_error(await auth_flows.get_profile({"accessToken": tokens["refreshToken"]})) == (401, "unauthorized")
 
 
 async def test_access_token_is_not_a_refresh_token(auth_flows, practitioner):
     response = await auth_flows.refresh_tokens({"refreshToken": practitioner.access_token})
 
-    assert get_error(response) == (401, "unauthorized")
+    assert read_error(response) == (401, "unauthorized")
 
 
 async def test_client_token_is_refused_on_a_practitioner_route(client):
-    assert get_error(await client.get("/me")) == (403, "forbidden")
+    assert read_error(await client.get("/me")) == (403, "forbidden")
 
 
 async def test_practitioner_token_is_refused_on_a_client_route(practitioner):
-    assert get_error(await practitioner.get("/companion/me")) == (403, "forbidden")
+    assert read_error(await practitioner.get("/companion/me")) == (403, "forbidden")
 
 
 async def test_authentication_takes_one_query(client, runtime):
@@ -74,14 +75,14 @@ async def test_authentication_takes_one_query(client, runtime):
 async def test_reauthentication_with_a_wrong_password_is_refused(practitioner):
     response = await practitioner.post("/auth/reauthenticate", json={"password": WRONG_PASSWORD})
 
-    assert get_error(response) == (401, "invalid_credentials")
+    assert read_error(response) == (401, "invalid_credentials")
 
 
 @pytest.mark.parametrize("path", ["/auth/password/change", "/auth/recovery-codes", "/auth/authenticator"])
 async def test_sign_in_settings_require_reauthentication(practitioner, path):
     response = await practitioner.post(path, json={"newPassword": PASSWORD})
 
-    assert get_error(response) == (403, "reauthentication_required")
+    assert read_error(response) == (403, "reauthentication_required")
 
 
 async def test_reauthentication_token_expires_after_five_minutes(practitioner, clock):
@@ -90,7 +91,7 @@ async def test_reauthentication_token_expires_after_five_minutes(practitioner, c
 
     response = await practitioner.post("/auth/recovery-codes", headers=headers)
 
-    assert get_error(response) == (403, "reauthentication_required")
+    assert read_error(response) == (403, "reauthentication_required")
 
 
 async def test_reauthentication_token_works_only_in_its_auth_session(auth_flows, practitioner):
@@ -101,7 +102,7 @@ async def test_reauthentication_token_works_only_in_its_auth_session(auth_flows,
         "/auth/recovery-codes", headers=headers | {"Authorization": f"Bearer {other_device['accessToken']}"}
     )
 
-    assert get_error(response) == (403, "reauthentication_required")
+    assert read_error(response) == (403, "reauthentication_required")
 
 
 async def test_access_token_is_not_a_reauthentication_token(practitioner):
@@ -109,4 +110,4 @@ async def test_access_token_is_not_a_reauthentication_token(practitioner):
 
     response = await practitioner.post("/auth/recovery-codes", headers=headers)
 
-    assert get_error(response) == (403, "reauthentication_required")
+    assert read_error(response) == (403, "reauthentication_required")

@@ -4,11 +4,12 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.care import GRATITUDE_JOURNAL, link_accounts, post_assignment, read_error, read_json
+from tests.support.api import read_error, read_json
+from tests.support.care import GRATITUDE_JOURNAL, link_accounts, post_assignment
 
 
 async def test_sent_template_becomes_an_active_once_assignment_for_today(link):
-    await link.assign(GRATITUDE_JOURNAL, "once")
+    await link.assign_template(GRATITUDE_JOURNAL, "once")
 
     (assignment,) = await link.list_assignments()
 
@@ -20,19 +21,19 @@ async def test_start_date_defaults_to_the_date_of_a_client_who_is_ahead_of_the_p
     link = await create_link(time_zone="Pacific/Auckland")
     clock.set_time(datetime(2027, 1, 13, 20, tzinfo=UTC))
 
-    assert (await link.assign())["startDate"] == "2027-01-14"
+    assert (await link.assign_template())["startDate"] == "2027-01-14"
 
 
 async def test_weekly_interval_defaults_to_one_week(link):
-    assert (await link.assign(recurrence="weekly"))["intervalWeeks"] == 1
+    assert (await link.assign_template(recurrence="weekly"))["intervalWeeks"] == 1
 
 
 async def test_start_date_can_be_thirty_days_back(link):
-    assert (await link.assign(startDate="2026-12-14"))["dueSlotCount"] == 31
+    assert (await link.assign_template(startDate="2026-12-14"))["dueSlotCount"] == 31
 
 
 async def test_note_limit_counts_code_points(link):
-    assert (await link.assign(note="🙂" * 500))["note"] == "🙂" * 500
+    assert (await link.assign_template(note="🙂" * 500))["note"] == "🙂" * 500
 
 
 async def test_ten_concurrent_requests_with_one_idempotency_key_create_one_assignment(link):

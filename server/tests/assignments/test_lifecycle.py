@@ -1,10 +1,11 @@
 import pytest
 
-from tests.support.care import GRATITUDE_JOURNAL, list_items, read_error, read_json
+from tests.support.api import list_items, read_error, read_json
+from tests.support.care import GRATITUDE_JOURNAL
 
 
 async def test_acceptance_check_6_daily_assignment_paused_on_day_3_has_no_slot_on_day_4(link, clock):
-    assignment = await link.assign()
+    assignment = await link.assign_template()
     clock.advance_time(days=2)
     await link.update_assignment(assignment, status="paused")
     clock.advance_time(days=1)
@@ -15,7 +16,7 @@ async def test_acceptance_check_6_daily_assignment_paused_on_day_3_has_no_slot_o
 
 
 async def test_pause_then_resume_leaves_no_slot_on_the_paused_dates(link, clock):
-    assignment = await link.assign()
+    assignment = await link.assign_template()
     await link.update_assignment(assignment, status="paused")
     clock.advance_time(days=4)
     await link.update_assignment(assignment, status="active")
@@ -26,7 +27,7 @@ async def test_pause_then_resume_leaves_no_slot_on_the_paused_dates(link, clock)
 
 
 async def test_paused_assignment_reports_the_date_of_its_pause(link, clock):
-    assignment = await link.assign()
+    assignment = await link.assign_template()
     await link.update_assignment(assignment, status="paused")
     clock.advance_time(days=3)
 
@@ -36,7 +37,7 @@ async def test_paused_assignment_reports_the_date_of_its_pause(link, clock):
 
 
 async def test_cancelling_after_sending_leaves_no_trace_in_completion(link):
-    assignment = await link.assign(GRATITUDE_JOURNAL, "once")
+    assignment = await link.assign_template(GRATITUDE_JOURNAL, "once")
 
     await link.update_assignment(assignment, status="cancelled")
 
@@ -44,8 +45,8 @@ async def test_cancelling_after_sending_leaves_no_trace_in_completion(link):
 
 
 async def test_cancelling_keeps_responses_and_missed_slots(link):
-    assignment = await link.assign(startDate="2027-01-12")
-    await link.answer(assignment, {"mood": 5}, "2027-01-13")
+    assignment = await link.assign_template(startDate="2027-01-12")
+    await link.submit_answers(assignment, {"mood": 5}, "2027-01-13")
 
     await link.update_assignment(assignment, status="cancelled")
 
@@ -53,7 +54,7 @@ async def test_cancelling_keeps_responses_and_missed_slots(link):
 
 
 async def test_repeated_cancellation_succeeds(link):
-    assignment = await link.assign()
+    assignment = await link.assign_template()
     await link.update_assignment(assignment, status="cancelled")
 
     assert (await link.update_assignment(assignment, status="cancelled"))["status"] == "cancelled"
@@ -61,7 +62,7 @@ async def test_repeated_cancellation_succeeds(link):
 
 @pytest.mark.parametrize("fields", [{"status": "active"}, {"status": "paused"}, {"note": "Later"}])
 async def test_cancellation_is_final(link, fields):
-    assignment = await link.assign()
+    assignment = await link.assign_template()
     await link.update_assignment(assignment, status="cancelled")
 
     response = await link.practitioner.patch(f"/assignments/{assignment['id']}", json=fields)
@@ -71,7 +72,7 @@ async def test_cancellation_is_final(link, fields):
 
 @pytest.mark.parametrize(("day_count", "expected_status"), [(1, "active"), (2, "completed")])
 async def test_recurring_assignment_is_completed_once_its_end_date_has_passed(link, clock, day_count, expected_status):
-    await link.assign(endDate="2027-01-14")
+    await link.assign_template(endDate="2027-01-14")
 
     clock.advance_time(days=day_count)
 
@@ -79,7 +80,7 @@ async def test_recurring_assignment_is_completed_once_its_end_date_has_passed(li
 
 
 async def test_completed_assignment_cannot_be_extended(link, clock):
-    assignment = await link.assign(endDate="2027-01-13")
+    assignment = await link.assign_template(endDate="2027-01-13")
     clock.advance_time(days=1)
 
     response = await link.practitioner.patch(f"/assignments/{assignment['id']}", json={"endDate": "2027-02-01"})
@@ -88,7 +89,7 @@ async def test_completed_assignment_cannot_be_extended(link, clock):
 
 
 async def test_edit_changes_only_the_given_fields(link):
-    assignment = await link.assign(timeOfDay="20:00", endDate="2027-02-01", note="A word is plenty.")
+    assignment = await link.assign_template(timeOfDay="20:00", endDate="2027-02-01", note="A word is plenty.")
 
     edited = await link.update_assignment(assignment, timeOfDay="07:30", endDate=None)
 
@@ -97,7 +98,7 @@ async def test_edit_changes_only_the_given_fields(link):
 
 @pytest.mark.parametrize("fields", [{"endDate": "2027-01-12"}, {"endDate": "9999-12-31"}, {"status": "completed"}])
 async def test_invalid_edit_changes_nothing(link, fields):
-    assignment = await link.assign(startDate="2027-01-10")
+    assignment = await link.assign_template(startDate="2027-01-10")
 
     response = await link.practitioner.patch(f"/assignments/{assignment['id']}", json={"note": "New", **fields})
 
@@ -106,9 +107,9 @@ async def test_invalid_edit_changes_nothing(link, fields):
 
 
 async def test_list_item_counts_all_slots_and_shows_the_last_seven(link):
-    assignment = await link.assign(startDate="2027-01-01")
+    assignment = await link.assign_template(startDate="2027-01-01")
     for due_date in ("2027-01-02", "2027-01-12"):
-        await link.answer(assignment, {"mood": 5}, due_date)
+        await link.submit_answers(assignment, {"mood": 5}, due_date)
 
     (item,) = await link.list_assignments()
 
@@ -118,7 +119,7 @@ async def test_list_item_counts_all_slots_and_shows_the_last_seven(link):
 
 async def test_pages_list_running_assignments_before_newer_past_ones(link, clock):
     for note in ("oldest", "cancelled", "newest"):
-        assignment = await link.assign(note=note)
+        assignment = await link.assign_template(note=note)
         if note == "cancelled":
             await link.update_assignment(assignment, status="cancelled")
         clock.advance_time(minutes=1)
@@ -140,7 +141,7 @@ async def test_pages_list_running_assignments_before_newer_past_ones(link, clock
     ],
 )
 async def test_invalid_slot_range_is_refused(link, params):
-    assignment = await link.assign()
+    assignment = await link.assign_template()
 
     response = await link.practitioner.get(f"/assignments/{assignment['id']}/slots", params=params)
 

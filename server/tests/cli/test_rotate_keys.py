@@ -16,14 +16,14 @@ NEW_KEY = generate_encryption_key()
 async def create_runtime_with_keys(settings, services, event_publisher):
     runtimes = []
 
-    def create_with(*encoded_keys):
+    def create_tracked_runtime(*encoded_keys):
         keys = [SecretBytes(base64.b64decode(key)) for key in encoded_keys]
         runtimes.append(
             create_runtime(settings.model_copy(update={"encryption_keys": keys}), services, event_publisher)
         )
         return runtimes[-1]
 
-    yield create_with
+    yield create_tracked_runtime
     for runtime in runtimes:
         await runtime.engine.dispose()
 

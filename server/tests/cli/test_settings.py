@@ -6,7 +6,7 @@ from midweek.cli import main
 
 
 @pytest.fixture
-def run_migrate_with(migrated_environment, monkeypatch):
+def run_migration(migrated_environment, monkeypatch):
     """Return the exit message of `midweek migrate` with some variables changed."""
 
     def get_exit_message(**variables):
@@ -19,8 +19,8 @@ def run_migrate_with(migrated_environment, monkeypatch):
     return get_exit_message
 
 
-def test_every_missing_variable_is_named(run_migrate_with):
-    assert run_migrate_with(JWT_SECRET="", SMTP_URL="").splitlines() == [
+def test_every_missing_variable_is_named(run_migration):
+    assert run_migration(JWT_SECRET="", SMTP_URL="").splitlines() == [
         "midweek: invalid environment variables",
         "  JWT_SECRET: Field required",
         "  SMTP_URL: Field required",
@@ -40,8 +40,8 @@ def test_every_missing_variable_is_named(run_migrate_with):
         ("MAIL_FROM", "nobody"),
     ],
 )
-def test_weak_or_malformed_variable_is_named_without_its_value(run_migrate_with, name, value):
-    message = run_migrate_with(**{name: value})
+def test_weak_or_malformed_variable_is_named_without_its_value(run_migration, name, value):
+    message = run_migration(**{name: value})
 
     assert f"  {name}: " in message
     assert value not in message

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.care import list_items
+from tests.support.api import list_items
 
 
 async def test_link_carries_the_practitioner_name_and_availability_note(link):
@@ -19,7 +19,7 @@ async def test_link_carries_the_crisis_notice(link, expected_text):
 
 
 async def test_link_does_not_reveal_the_name_that_the_practitioner_typed(link):
-    await link.update(displayName="Tuesday client")
+    await link.update_fields(displayName="Tuesday client")
 
     assert "Tuesday client" not in (await link.client.get("/companion/links")).text
 
@@ -29,7 +29,7 @@ async def test_link_does_not_reveal_the_name_that_the_practitioner_typed(link):
 )
 async def test_messaging_needs_both_switches(link, practitioner_switch, link_switch, expected):
     await link.practitioner.patch("/me", json={"messagingEnabled": practitioner_switch})
-    await link.update(messagingEnabled=link_switch)
+    await link.update_fields(messagingEnabled=link_switch)
 
     (item,) = await list_items(link.client, "/companion/links")
 

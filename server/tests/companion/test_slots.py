@@ -2,7 +2,8 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.support.care import GRATITUDE_JOURNAL, link_accounts, list_dates, list_items
+from tests.support.api import list_items
+from tests.support.care import GRATITUDE_JOURNAL, link_accounts, list_dates
 
 
 async def list_offered_dates(client):
@@ -14,7 +15,7 @@ async def test_client_without_assignments_has_no_slots(link):
 
 
 async def test_slot_carries_its_prompts_and_the_note(link):
-    await link.assign(note="A word is plenty.")
+    await link.assign_template(note="A word is plenty.")
 
     (slot,) = await list_items(link.client, "/companion/slots")
 
@@ -23,7 +24,7 @@ async def test_slot_carries_its_prompts_and_the_note(link):
 
 
 async def test_slot_of_a_measure_carries_its_instructions(link):
-    await link.assign("GAD-7", "once")
+    await link.assign_template("GAD-7", "once")
 
     (slot,) = await list_items(link.client, "/companion/slots")
 
@@ -31,34 +32,34 @@ async def test_slot_of_a_measure_carries_its_instructions(link):
 
 
 async def test_unanswered_slots_of_the_last_seven_days_are_offered_newest_first(link):
-    assignment = await link.assign(startDate="2027-01-01")
-    await link.answer(assignment, {"mood": 5}, "2027-01-13")
+    assignment = await link.assign_template(startDate="2027-01-01")
+    await link.submit_answers(assignment, {"mood": 5}, "2027-01-13")
 
     assert await list_offered_dates(link.client) == list_dates("2027-01-06", 7)[::-1]
 
 
 async def test_missed_slot_is_offered_after_the_assignment_has_ended(link):
-    await link.assign(startDate="2027-01-10", endDate="2027-01-10")
+    await link.assign_template(startDate="2027-01-10", endDate="2027-01-10")
 
     assert await list_offered_dates(link.client) == ["2027-01-10"]
 
 
 async def test_paused_once_assignment_is_not_offered(link):
-    await link.update_assignment(await link.assign(GRATITUDE_JOURNAL, "once"), status="paused")
+    await link.update_assignment(await link.assign_template(GRATITUDE_JOURNAL, "once"), status="paused")
 
     assert await list_offered_dates(link.client) == []
 
 
 async def test_cancelled_assignment_is_not_offered(link):
-    await link.update_assignment(await link.assign(startDate="2027-01-10"), status="cancelled")
+    await link.update_assignment(await link.assign_template(startDate="2027-01-10"), status="cancelled")
 
     assert await list_offered_dates(link.client) == []
 
 
 async def test_slots_come_from_every_practitioner_of_the_client(link, create_practitioner):
     other_link = await link_accounts(await create_practitioner(), link.client)
-    await link.assign()
-    await other_link.assign()
+    await link.assign_template()
+    await other_link.assign_template()
 
     slots = await list_items(link.client, "/companion/slots")
 
@@ -75,7 +76,7 @@ async def test_slots_come_from_every_practitioner_of_the_client(link, create_pra
     ],
 )
 async def test_slot_becomes_due_at_local_midnight_across_a_dst_change(link, clock, start_date, now, expected_date):
-    await link.assign(startDate=start_date, timeOfDay="20:00")
+    await link.assign_template(startDate=start_date, timeOfDay="20:00")
     clock.set_time(now)
 
     newest_slot, *_ = await list_items(link.client, "/companion/slots")

@@ -1,6 +1,6 @@
 from sqlalchemy import make_url
 
-from tests.support.auth_flows import get_error
+from tests.support.api import read_error
 from tests.support.database import SERVER_URL, execute_sql
 
 
@@ -25,4 +25,4 @@ async def test_first_request_after_terminated_connections_succeeds(practitioner,
 async def test_health_is_503_while_the_database_refuses_connections(http_client, database_url):
     await execute_sql(SERVER_URL, f"ALTER DATABASE {make_url(database_url).database} ALLOW_CONNECTIONS false")
 
-    assert get_error(await http_client.get("/health")) == (503, "service_unavailable")
+    assert read_error(await http_client.get("/health")) == (503, "service_unavailable")

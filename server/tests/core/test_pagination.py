@@ -2,20 +2,14 @@ import base64
 
 import pytest
 
-from midweek.accounts.auth_sessions import start_auth_session
-from midweek.accounts.models import Account
-from midweek.core.context import open_context
-
 
 def encode_cursor(text):
     return base64.urlsafe_b64encode(text.encode()).decode()
 
 
-async def test_pages_hold_each_row_once_even_with_equal_timestamps(practitioner, runtime):
-    async with open_context(runtime) as context:
-        account = await context.db_session.get(Account, practitioner.id)
-        for _ in range(3):
-            await start_auth_session(context, account)
+async def test_pages_hold_each_row_once_even_with_equal_timestamps(practitioner):
+    for _ in range(3):
+        await practitioner.add_auth_session()
 
     first_page = (await practitioner.get("/auth/sessions", params={"limit": 2})).json()
     last_page = (

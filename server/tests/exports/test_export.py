@@ -5,9 +5,10 @@ from zipfile import ZipFile
 import pytest
 
 from midweek.exports.service import BATCH_ROW_COUNT
-from tests.support.care import DAILY_MOOD, build_measure_answers, read_error
+from tests.support.api import read_error
+from tests.support.care import DAILY_MOOD, build_measure_answers
 from tests.support.database import execute_sql
-from tests.support.messaging import JPEG_CONTENT, PDF_CONTENT, upload_file
+from tests.support.files import JPEG_CONTENT, PDF_CONTENT, upload_file
 
 
 async def export_archive(link):
@@ -45,12 +46,12 @@ async def test_new_link_exports_the_two_documents(link):
 
 async def test_markup_in_any_users_text_is_shown_as_text(chat):
     markup = "<script>alert(1)</script>"
-    await chat.link.update(displayName=markup)
-    assignment = await chat.link.assign(DAILY_MOOD, note=markup)
-    await chat.link.answer(assignment, {"mood": 3, "reflection": markup, "need_help": markup})
-    await chat.link.answer(assignment, {"mood": 4, "reflection": markup})
+    await chat.link.update_fields(displayName=markup)
+    assignment = await chat.link.assign_template(DAILY_MOOD, note=markup)
+    await chat.link.submit_answers(assignment, {"mood": 3, "reflection": markup, "need_help": markup})
+    await chat.link.submit_answers(assignment, {"mood": 4, "reflection": markup})
     shared_file = await upload_file(chat.link.client, chat.link, f'">{markup}.pdf')
-    await chat.client_socket.send(chat.link, markup, attachmentKey=shared_file["storageKey"])
+    await chat.client_socket.send_message(chat.link, markup, attachmentKey=shared_file["storageKey"])
 
     html = await export_html(chat.link)
 
@@ -99,10 +100,10 @@ async def test_html_links_to_each_file(link):
 
 
 async def test_json_keeps_every_revision_with_its_score(link, clock):
-    assignment = await link.assign("PHQ-9", "weekly")
+    assignment = await link.assign_template("PHQ-9", "weekly")
     for total in (4, 10, 15):
         clock.advance_time(minutes=1)
-        await link.answer(assignment, build_measure_answers("PHQ-9", total))
+        await link.submit_answers(assignment, build_measure_answers("PHQ-9", total))
 
     [response] = (await export_json(link))["responses"]
 
@@ -115,10 +116,10 @@ async def test_json_keeps_every_revision_with_its_score(link, clock):
 
 
 async def test_html_shows_a_replaced_answer_in_the_practitioners_time(link, clock):
-    assignment = await link.assign(DAILY_MOOD)
-    await link.answer(assignment, {"mood": 2, "reflection": "First thoughts"})
+    assignment = await link.assign_template(DAILY_MOOD)
+    await link.submit_answers(assignment, {"mood": 2, "reflection": "First thoughts"})
     clock.advance_time(minutes=5)
-    await link.answer(assignment, {"mood": 6})
+    await link.submit_answers(assignment, {"mood": 6})
 
     html = await export_html(link)
 
@@ -127,13 +128,13 @@ async def test_html_shows_a_replaced_answer_in_the_practitioners_time(link, cloc
 
 async def test_json_holds_every_message_in_order(chat):
     message_count = BATCH_ROW_COUNT + 1
-    acks = [await chat.client_socket.send(chat.link, str(number)) for number in range(message_count)]
+    acks = [await chat.client_socket.send_message(chat.link, str(number)) for number in range(message_count)]
 
     assert (await export_json(chat.link))["messages"] == [ack["message"] for ack in acks]
 
 
 async def test_json_holds_the_pauses_of_an_assignment(link):
-    await link.update_assignment(await link.assign(DAILY_MOOD, timeOfDay="20:00"), status="paused")
+    await link.update_assignment(await link.assign_template(DAILY_MOOD, timeOfDay="20:00"), status="paused")
 
     [assignment] = (await export_json(link))["assignments"]
 
@@ -142,7 +143,7 @@ async def test_json_holds_the_pauses_of_an_assignment(link):
 
 async def test_another_clients_data_is_left_out(link, create_link):
     other_link = await create_link()
-    await other_link.check_in(need_help="Can we talk?")
+    await other_link.submit_check_in(need_help="Can we talk?")
     await upload_file(other_link.client, other_link)
 
     record = await export_json(link)

@@ -4,7 +4,7 @@ import httpx
 import psutil
 import pytest
 
-from tests.support.messaging import PDF_CONTENT, upload_file
+from tests.support.files import PDF_CONTENT, upload_file
 
 
 def count_open_files(settings):

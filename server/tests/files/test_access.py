@@ -1,8 +1,8 @@
 import random
 
-from tests.support.care import list_items, read_error
+from tests.support.api import list_items, read_error
 from tests.support.database import execute_sql
-from tests.support.messaging import PDF_CONTENT, list_stored_files, upload_file
+from tests.support.files import PDF_CONTENT, list_stored_files, upload_file
 
 
 async def test_download_returns_the_uploaded_bytes(live_link):

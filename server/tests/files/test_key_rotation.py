@@ -5,7 +5,7 @@ import pytest
 from midweek.core.encryption import Keyring
 from midweek.files.key_rotation import reencrypt_files
 from midweek.files.service import read_file_content
-from tests.support.messaging import PDF_CONTENT, upload_file
+from tests.support.files import PDF_CONTENT, upload_file
 
 NEW_KEY = bytes(range(32))
 

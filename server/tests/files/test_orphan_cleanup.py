@@ -3,9 +3,9 @@ import asyncio
 import pytest
 
 from midweek.cleanup import delete_expired_data
-from tests.support.care import list_items, read_error
+from tests.support.api import list_items, read_error
 from tests.support.database import execute_sql
-from tests.support.messaging import PDF_CONTENT, list_stored_files, post_file, upload_file
+from tests.support.files import PDF_CONTENT, list_stored_files, post_file, upload_file
 
 
 def run_after_write(file_storage, callback):

@@ -2,9 +2,9 @@ from urllib.parse import quote
 
 import pytest
 
-from tests.support.care import list_items, read_error, read_json
+from tests.support.api import list_items, read_error, read_json
 from tests.support.database import execute_sql
-from tests.support.messaging import JPEG_CONTENT, PDF_CONTENT, PNG_CONTENT, list_stored_files, post_file, upload_file
+from tests.support.files import JPEG_CONTENT, PDF_CONTENT, PNG_CONTENT, list_stored_files, post_file, upload_file
 
 MEGABYTE = 1024 * 1024
 HEIC_CONTENT = b"\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic"
@@ -117,11 +117,17 @@ async def test_other_form_fields_are_ignored(link):
     assert (response.json()["name"], response.json()["sizeBytes"]) == ("plan.pdf", 44)
 
 
-async def test_content_and_name_are_stored_encrypted(link, settings, database_url):
+async def test_content_is_stored_encrypted(link, settings):
     await upload_file(link.practitioner, link, "Safety plan.pdf")
 
     [stored_path] = list_stored_files(settings)
-    [row] = await execute_sql(database_url, "SELECT name FROM shared_file")
 
     assert b"Safety" not in stored_path.read_bytes()
+
+
+async def test_name_is_stored_encrypted(link, database_url):
+    await upload_file(link.practitioner, link, "Safety plan.pdf")
+
+    [row] = await execute_sql(database_url, "SELECT name FROM shared_file")
+
     assert b"Safety" not in row["name"]

@@ -5,9 +5,10 @@ import os
 import pytest
 
 from midweek.files import request_body
-from tests.support.care import list_items, read_error
+from tests.support.api import list_items, read_error
 from tests.support.database import execute_sql
-from tests.support.messaging import PDF_CONTENT, list_stored_files, post_file, wait_until
+from tests.support.files import PDF_CONTENT, list_stored_files, post_file
+from tests.support.waiting import wait_until
 
 FORM_HEADERS = {"Content-Type": "multipart/form-data; boundary=boundary"}
 FORM_START = b'--boundary\r\nContent-Disposition: form-data; name="file"; filename="plan.pdf"\r\n\r\n'
@@ -82,7 +83,7 @@ async def test_body_without_its_closing_boundary_leaves_no_row_and_no_file(link,
 async def test_link_archived_during_the_upload_leaves_no_file(link, settings):
     async def archive_halfway():
         yield FORM_START + FIRST_HALF
-        await link.update(status="archived")
+        await link.update_fields(status="archived")
         yield FORM_END
 
     response = await post_form(link, archive_halfway())

@@ -4,11 +4,12 @@ import asyncio
 
 import pytest
 
-from tests.support.care import list_items, read_error, read_json
+from tests.support.api import list_items, read_error, read_json
+from tests.support.care import post_client_invitation, post_practitioner_invitation
 
 
 async def invite_practitioner(client, email):
-    return read_json(await client.post("/companion/invitations", json={"inviteeEmail": email}))
+    return read_json(await post_client_invitation(client, email))
 
 
 async def post_action(practitioner, invitation, action):
@@ -44,6 +45,11 @@ async def test_accepted_invitation_adds_the_client(practitioner, invitation):
     await post_action(practitioner, invitation, "accept")
 
     assert [item["displayName"] for item in await list_items(practitioner, "/clients")] == ["Maya Okafor"]
+
+
+async def test_accepted_invitation_is_listed_as_accepted(practitioner, invitation):
+    await post_action(practitioner, invitation, "accept")
+
     assert await list_statuses(practitioner) == ["accepted"]
 
 
@@ -124,9 +130,16 @@ async def test_answering_an_invitation_marks_its_notification_read(practitioner,
 
 
 async def test_accepting_also_accepts_the_invitation_sent_to_the_same_client(practitioner, client, invitation):
-    await practitioner.post("/invitations", json={"inviteeName": "Maya O.", "inviteeEmail": client.email})
+    await post_practitioner_invitation(practitioner, client.email, "Maya O.")
+
+    read_json(await post_action(practitioner, invitation, "accept"))
+
+    assert await list_statuses(practitioner) == ["accepted", "accepted"]
+
+
+async def test_link_takes_the_name_from_the_invitation_sent_to_the_same_client(practitioner, client, invitation):
+    await post_practitioner_invitation(practitioner, client.email, "Maya O.")
 
     link = read_json(await post_action(practitioner, invitation, "accept"))
 
     assert link["displayName"] == "Maya O."
-    assert await list_statuses(practitioner) == ["accepted", "accepted"]

@@ -5,27 +5,20 @@ import re
 
 import pytest
 
-from tests.support.care import link_accounts, list_items, read_error, read_json
-
-
-async def post_invitation(practitioner, email, name="Maya O."):
-    return await practitioner.post("/invitations", json={"inviteeName": name, "inviteeEmail": email})
-
-
-async def redeem_code(client, code):
-    return await client.post("/companion/invitations/redeem", json={"code": code})
+from tests.support.api import list_items, read_error, read_json
+from tests.support.care import link_accounts, post_practitioner_invitation, redeem_code
 
 
 @pytest.fixture
 async def invitation(practitioner, client):
-    return read_json(await post_invitation(practitioner, client.email))
+    return read_json(await post_practitioner_invitation(practitioner, client.email))
 
 
 async def test_invitation_is_pending_for_fourteen_days(invitation):
     assert (invitation["status"], invitation["expiresAt"]) == ("pending", "2027-01-27T15:00:00Z")
 
 
-async def test_code_has_six_characters_without_look_alikes(invitation):
+async def test_code_has_six_characters_without_ambiguous_ones(invitation):
     assert re.fullmatch(r"[A-HJKMNP-Z2-9]{6}", invitation["code"])
 
 
@@ -104,11 +97,13 @@ async def test_practitioner_cannot_accept_their_own_invitation(practitioner, inv
 
 
 async def test_inviting_the_same_email_in_another_case_returns_the_pending_invitation(practitioner, client, invitation):
-    assert read_json(await post_invitation(practitioner, f" {client.email.upper()} ")) == invitation
+    assert read_json(await post_practitioner_invitation(practitioner, f" {client.email.upper()} ")) == invitation
 
 
 async def test_concurrent_invitations_to_one_email_create_one(practitioner):
-    responses = await asyncio.gather(*(post_invitation(practitioner, "maya@example.com") for _ in range(5)))
+    responses = await asyncio.gather(
+        *(post_practitioner_invitation(practitioner, "maya@example.com") for _ in range(5))
+    )
 
     assert len({read_json(response)["id"] for response in responses}) == 1
 
@@ -116,13 +111,16 @@ async def test_concurrent_invitations_to_one_email_create_one(practitioner):
 async def test_email_can_be_invited_again_after_expiry(practitioner, client, invitation, clock):
     clock.advance_time(days=15)
 
-    await post_invitation(practitioner, client.email)
+    await post_practitioner_invitation(practitioner, client.email)
 
     assert [item["status"] for item in await list_items(practitioner, "/invitations")] == ["pending", "expired"]
 
 
 async def test_email_with_an_active_link_cannot_be_invited_again(link):
-    assert read_error(await post_invitation(link.practitioner, link.client.email)) == (409, "already_linked")
+    assert read_error(await post_practitioner_invitation(link.practitioner, link.client.email)) == (
+        409,
+        "already_linked",
+    )
 
 
 async def test_client_of_another_practitioner_can_be_linked(link, create_practitioner):
@@ -140,7 +138,7 @@ async def test_client_of_another_practitioner_can_be_linked(link, create_practit
     ],
 )
 async def test_invalid_invitation_names_the_field_and_is_not_stored(practitioner, email, name, expected_field):
-    response = await post_invitation(practitioner, email, name)
+    response = await post_practitioner_invitation(practitioner, email, name)
 
     assert list(response.json()["fields"]) == [expected_field]
     assert await list_items(practitioner, "/invitations") == []

@@ -21,7 +21,7 @@ MARKER = "marker-7f3a"
     ],
 )
 async def test_read_of_client_data_is_audited(link, database_url, path, expected_action, expected_resource_type):
-    response = await link.check_in()
+    response = await link.submit_check_in()
 
     await link.practitioner.get(path.format(link_id=link.id, **response))
 
@@ -32,10 +32,10 @@ async def test_read_of_client_data_is_audited(link, database_url, path, expected
 
 
 async def test_writes_of_client_data_are_audited(link, database_url):
-    assignment = await link.assign()
-    await link.answer(assignment, {"mood": 5})
+    assignment = await link.assign_template()
+    await link.submit_answers(assignment, {"mood": 5})
     await link.update_assignment(assignment, status="paused")
-    await link.update(displayName="Maya")
+    await link.update_fields(displayName="Maya")
 
     events = await execute_sql(
         database_url, "SELECT action, resource_type FROM audit_event WHERE link_id = $1 ORDER BY sequence", link.id
@@ -52,9 +52,9 @@ async def test_writes_of_client_data_are_audited(link, database_url):
 
 @pytest.mark.parametrize("table", ["assignment", "response", "response_revision", "help_request"])
 async def test_free_text_is_unreadable_in_the_database(link, database_url, table):
-    assignment = await link.assign(note=MARKER)
+    assignment = await link.assign_template(note=MARKER)
     for mood in (3, 4):
-        await link.answer(assignment, {"mood": mood, "reflection": MARKER, "need_help": MARKER})
+        await link.submit_answers(assignment, {"mood": mood, "reflection": MARKER, "need_help": MARKER})
 
     (row,) = await execute_sql(database_url, f"SELECT * FROM {table}")
 
@@ -63,7 +63,7 @@ async def test_free_text_is_unreadable_in_the_database(link, database_url, table
 
 async def test_response_for_another_practitioner_of_the_client_looks_like_a_missing_one(link, create_practitioner):
     other_link = await link_accounts(await create_practitioner(), link.client)
-    existing_id, missing_id = (await other_link.check_in())["id"], str(uuid4())
+    existing_id, missing_id = (await other_link.submit_check_in())["id"], str(uuid4())
 
     existing_reply = await link.practitioner.get(f"/responses/{existing_id}")
     missing_reply = await link.practitioner.get(f"/responses/{missing_id}")

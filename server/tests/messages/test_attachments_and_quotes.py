@@ -1,10 +1,11 @@
-from tests.support.messaging import list_messages, upload_file
+from tests.support.files import upload_file
+from tests.support.messaging import list_messages
 
 
 async def test_attachment_needs_no_text(chat):
     shared_file = await upload_file(chat.link.practitioner, chat.link)
 
-    await chat.practitioner_socket.send(chat.link, "", attachmentKey=shared_file["storageKey"])
+    await chat.practitioner_socket.send_message(chat.link, "", attachmentKey=shared_file["storageKey"])
 
     message = await chat.client_socket.wait_for_payload("message:new")
     assert message["attachment"] == {
@@ -17,7 +18,7 @@ async def test_attachment_needs_no_text(chat):
 
 async def test_deleted_attachment_is_marked_as_removed(chat):
     shared_file = await upload_file(chat.link.client, chat.link)
-    await chat.client_socket.send(chat.link, attachmentKey=shared_file["storageKey"])
+    await chat.client_socket.send_message(chat.link, attachmentKey=shared_file["storageKey"])
 
     await chat.link.practitioner.delete(f"/files/{shared_file['id']}")
 
@@ -28,15 +29,15 @@ async def test_deleted_attachment_is_marked_as_removed(chat):
 async def test_attachment_of_another_link_is_refused(chat, create_link):
     shared_file = await upload_file(chat.link.practitioner, await create_link())
 
-    ack = await chat.practitioner_socket.send(chat.link, attachmentKey=shared_file["storageKey"])
+    ack = await chat.practitioner_socket.send_message(chat.link, attachmentKey=shared_file["storageKey"])
 
     assert ack["error"]["code"] == "attachment_not_found"
 
 
 async def test_message_quotes_a_response(chat):
-    response = await chat.link.check_in(reflection="A long day at work.")
+    response = await chat.link.submit_check_in(reflection="A long day at work.")
 
-    ack = await chat.practitioner_socket.send(chat.link, responseId=response["id"])
+    ack = await chat.practitioner_socket.send_message(chat.link, responseId=response["id"])
 
     assert ack["message"]["quote"] == {
         "responseId": response["id"],
@@ -47,8 +48,8 @@ async def test_message_quotes_a_response(chat):
 
 
 async def test_quote_of_another_links_response_is_refused(chat, create_link):
-    response = await (await create_link()).check_in()
+    response = await (await create_link()).submit_check_in()
 
-    ack = await chat.practitioner_socket.send(chat.link, responseId=response["id"])
+    ack = await chat.practitioner_socket.send_message(chat.link, responseId=response["id"])
 
     assert ack["error"]["code"] == "quoted_response_not_found"

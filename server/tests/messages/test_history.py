@@ -1,13 +1,13 @@
 import pytest
 
-from tests.support.care import read_error, read_json
+from tests.support.api import read_error, read_json
 from tests.support.messaging import list_messages
 
 
 @pytest.fixture
 async def five_message_link(chat):
     for _ in range(5):
-        await chat.client_socket.send(chat.link)
+        await chat.client_socket.send_message(chat.link)
     return chat.link
 
 
@@ -28,7 +28,7 @@ async def five_message_link(chat):
     ],
     ids=str,
 )
-async def test_page(five_message_link, params, expected_sequences, expected_cursor):
+async def test_page_is_the_requested_range_of_sequences(five_message_link, params, expected_sequences, expected_cursor):
     path = f"/channels/{five_message_link.channel_id}/messages"
 
     page = read_json(await five_message_link.practitioner.get(path, params=params))
@@ -42,10 +42,10 @@ async def test_channel_without_messages_has_an_empty_page(link):
 
 
 async def test_messages_sent_while_disconnected_follow_the_last_held_sequence(chat):
-    await chat.client_socket.send(chat.link, "Seen live")
+    await chat.client_socket.send_message(chat.link, "Seen live")
     await chat.practitioner_socket.client.disconnect()
     for text in ("One", "Two", "Three"):
-        await chat.client_socket.send(chat.link, text)
+        await chat.client_socket.send_message(chat.link, text)
 
     messages = await list_messages(chat.link.practitioner, chat.link, after=1)
 

@@ -2,20 +2,21 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.support.care import DAILY_MOOD, GRATITUDE_JOURNAL, list_dates, read_error, read_json
+from tests.support.api import read_error, read_json
+from tests.support.care import DAILY_MOOD, GRATITUDE_JOURNAL, list_dates
 
 
 async def answer_moods(link, first_date, moods):
     """Assign the daily check-in from `first_date`, and answer each date whose mood is not None."""
-    assignment = await link.assign(startDate=first_date)
+    assignment = await link.assign_template(startDate=first_date)
     for due_date, mood in zip(list_dates(first_date, len(moods)), moods, strict=True):
         if mood is not None:
-            await link.answer(assignment, {"mood": mood}, due_date)
+            await link.submit_answers(assignment, {"mood": mood}, due_date)
     return assignment
 
 
 async def test_acceptance_check_8_five_of_seven_responses_show_average_6_4_and_completion_71(link):
-    await link.update(nextSessionAt="2027-01-20T14:00:00-05:00")
+    await link.update_fields(nextSessionAt="2027-01-20T14:00:00-05:00")
     await answer_moods(link, "2027-01-07", [7, 5, None, 4, None, 8, 8])
 
     overview = await link.get_overview()
@@ -31,7 +32,7 @@ async def test_overview_without_slots_has_no_figures(link):
 
 async def test_chart_has_the_mean_of_each_date_and_gaps(link):
     await answer_moods(link, "2027-01-11", [7, None, 8])
-    await link.check_in(mood=5)
+    await link.submit_check_in(mood=5)
 
     overview = await link.get_overview()
 
@@ -40,7 +41,7 @@ async def test_chart_has_the_mean_of_each_date_and_gaps(link):
 
 
 async def test_completion_counts_the_open_slot_of_today_and_no_future_slot(link):
-    await link.update(nextSessionAt="2027-01-17T14:00:00-05:00")
+    await link.update_fields(nextSessionAt="2027-01-17T14:00:00-05:00")
     await answer_moods(link, "2027-01-11", [7])
 
     overview = await link.get_overview()
@@ -49,7 +50,7 @@ async def test_completion_counts_the_open_slot_of_today_and_no_future_slot(link)
 
 
 async def test_once_slot_moves_to_the_window_of_its_response(link):
-    await link.answer(await link.assign(DAILY_MOOD, "once", startDate="2027-01-02"), {"mood": 5})
+    await link.submit_answers(await link.assign_template(DAILY_MOOD, "once", startDate="2027-01-02"), {"mood": 5})
 
     overview = await link.get_overview()
 
@@ -57,7 +58,7 @@ async def test_once_slot_moves_to_the_window_of_its_response(link):
 
 
 async def test_unanswered_once_slot_counts_weeks_later(link, clock):
-    await link.assign(GRATITUDE_JOURNAL, "once")
+    await link.assign_template(GRATITUDE_JOURNAL, "once")
 
     clock.advance_time(weeks=5)
 
@@ -81,15 +82,15 @@ async def test_earlier_week_is_compared_with_the_week_before_it(link):
 
 async def test_window_ends_before_the_session_date_of_a_client_who_is_ahead(create_link):
     link = await create_link(time_zone="Asia/Tokyo")
-    await link.update(nextSessionAt="2027-01-15T18:00:00-05:00")
+    await link.update_fields(nextSessionAt="2027-01-15T18:00:00-05:00")
 
     overview = await link.get_overview()
 
     assert (overview["today"], overview["endDate"]) == ("2027-01-14", "2027-01-15")
 
 
-async def test_window_holds_still_during_and_after_the_session(link, clock):
-    await link.update(nextSessionAt="2027-01-13T14:00:00-05:00", sessionIntervalWeeks=1)
+async def test_window_is_unchanged_during_and_after_the_session(link, clock):
+    await link.update_fields(nextSessionAt="2027-01-13T14:00:00-05:00", sessionIntervalWeeks=1)
 
     clock.set_time(datetime(2027, 1, 14, 4, 59, tzinfo=UTC))
 
@@ -100,17 +101,17 @@ async def test_window_holds_still_during_and_after_the_session(link, clock):
     ("next_session_at", "expected_count"), [("2027-01-13T14:00:00-05:00", 1), ("2027-01-14T14:00:00-05:00", 0)]
 )
 async def test_entries_of_today_are_listed_apart_only_on_the_session_day(link, next_session_at, expected_count):
-    await link.update(nextSessionAt=next_session_at)
+    await link.update_fields(nextSessionAt=next_session_at)
     await answer_moods(link, "2027-01-12", [5, 6])
 
     assert len((await link.get_overview())["todayResponses"]) == expected_count
 
 
 async def test_emotions_of_the_window_are_ranked(link, clock):
-    await link.check_in(emotions=["Angry"])
+    await link.submit_check_in(emotions=["Angry"])
     clock.advance_time(days=7)
-    await link.check_in(emotions=["Tired", "Sad"])
-    await link.check_in(emotions=["Tired", "Calm"])
+    await link.submit_check_in(emotions=["Tired", "Sad"])
+    await link.submit_check_in(emotions=["Tired", "Calm"])
 
     emotions = (await link.get_overview())["emotions"]
 
@@ -119,7 +120,7 @@ async def test_emotions_of_the_window_are_ranked(link, clock):
 
 async def test_excerpts_are_the_three_newest_written_responses_whatever_the_window(link, clock):
     for reflection in ("First", "Second", "Third", "", "Fourth"):
-        await link.check_in(reflection=reflection)
+        await link.submit_check_in(reflection=reflection)
         clock.advance_time(weeks=2)
 
     excerpts = (await link.get_overview())["journalExcerpts"]
@@ -185,6 +186,6 @@ async def test_invalid_parameter_is_refused(link, query):
 
 @pytest.mark.parametrize("end_date", ["2000-01-01", "2100-12-31"])
 async def test_most_distant_windows_are_empty(link, end_date):
-    await link.assign()
+    await link.assign_template()
 
     assert (await link.get_overview(endDate=end_date))["dueSlotCount"] == 0

@@ -1,20 +1,9 @@
-from dataclasses import replace
-
 import pytest
 
-from midweek.accounts.auth_sessions import start_auth_session
 from midweek.accounts.authentication import authenticate_access_token
-from midweek.accounts.models import Account
-from midweek.core.context import open_context
 from midweek.realtime import dispatcher
 from tests.support.database import execute_sql
 from tests.support.messaging import list_messages
-
-
-async def sign_in_on_another_device(actor):
-    async with open_context(actor.runtime) as context:
-        auth_session = await start_auth_session(context, await context.db_session.get(Account, actor.id))
-    return replace(actor, auth_session_id=auth_session.id)
 
 
 @pytest.mark.parametrize("auth", [None, {"token": "not-a-token"}, {"token": 7}, "token"], ids=str)
@@ -36,7 +25,7 @@ async def test_handshake_with_an_expired_token_is_refused(connect_socket, practi
 async def test_send_after_the_token_expired_is_refused_and_closes_the_socket(chat, clock):
     clock.advance_time(minutes=10)
 
-    ack = await chat.client_socket.send(chat.link)
+    ack = await chat.client_socket.send_message(chat.link)
 
     await chat.client_socket.wait_for_disconnection()
     assert ack["error"]["code"] == "unauthorized"
@@ -64,28 +53,28 @@ async def test_socket_is_warned_a_minute_before_its_token_expires(connect_socket
 
 async def test_renewed_token_keeps_the_socket_usable(chat, clock):
     clock.advance_time(minutes=9)
-    await chat.client_socket.call("token:renew", {"token": chat.link.client.access_token})
+    await chat.client_socket.call_event("token:renew", {"token": chat.link.client.access_token})
     clock.advance_time(minutes=9)
 
-    ack = await chat.client_socket.send(chat.link)
+    ack = await chat.client_socket.send_message(chat.link)
 
     assert ack["message"]["sequence"] == 1
 
 
 async def test_token_of_another_auth_session_does_not_renew(chat):
-    ack = await chat.client_socket.call("token:renew", {"token": chat.link.practitioner.access_token})
+    ack = await chat.client_socket.call_event("token:renew", {"token": chat.link.practitioner.access_token})
 
     assert ack["error"]["code"] == "unauthorized"
 
 
 async def test_remote_sign_out_closes_only_that_devices_socket(chat, connect_socket):
-    lost_device = await sign_in_on_another_device(chat.link.practitioner)
-    lost_socket = await connect_socket(lost_device)
+    other_device = await chat.link.practitioner.add_auth_session()
+    other_socket = await connect_socket(other_device)
 
-    await chat.link.practitioner.delete(f"/auth/sessions/{lost_device.auth_session_id}")
+    await chat.link.practitioner.delete(f"/auth/sessions/{other_device.auth_session_id}")
 
-    await lost_socket.wait_for_disconnection()
-    assert await chat.practitioner_socket.join(chat.link) == {}
+    await other_socket.wait_for_disconnection()
+    assert await chat.practitioner_socket.join_channel(chat.link) == {}
 
 
 async def test_handshake_after_sign_out_is_refused(connect_socket, practitioner):
@@ -112,6 +101,6 @@ async def test_sign_out_during_the_handshake_refuses_it(connect_socket, live_lin
 async def test_send_is_refused_even_if_the_revocation_event_never_arrived(chat, database_url):
     await execute_sql(database_url, "DELETE FROM auth_session WHERE id = $1", chat.link.client.auth_session_id)
 
-    ack = await chat.client_socket.send(chat.link)
+    ack = await chat.client_socket.send_message(chat.link)
 
     assert ack["error"]["code"] == "unauthorized"

@@ -1,8 +1,9 @@
-from tests.support.care import list_dates, list_items, read_json
+from tests.support.api import list_items, read_json
+from tests.support.care import list_dates
 
 
 async def test_detail_has_the_prompts_and_the_client_name(link):
-    response = await link.check_in()
+    response = await link.submit_check_in()
 
     detail = read_json(await link.practitioner.get(f"/responses/{response['id']}"))
 
@@ -11,7 +12,7 @@ async def test_detail_has_the_prompts_and_the_client_name(link):
 
 
 async def test_fetching_a_response_leaves_it_unseen(link):
-    response = await link.check_in()
+    response = await link.submit_check_in()
 
     await link.practitioner.get(f"/responses/{response['id']}")
 
@@ -19,7 +20,7 @@ async def test_fetching_a_response_leaves_it_unseen(link):
 
 
 async def test_seen_response_is_no_longer_counted(link):
-    response = await link.check_in()
+    response = await link.submit_check_in()
 
     await link.practitioner.post(f"/responses/{response['id']}/seen")
 
@@ -27,7 +28,7 @@ async def test_seen_response_is_no_longer_counted(link):
 
 
 async def test_seen_response_has_its_notification_read(link):
-    response = await link.check_in()
+    response = await link.submit_check_in()
 
     await link.practitioner.post(f"/responses/{response['id']}/seen")
 
@@ -35,19 +36,19 @@ async def test_seen_response_has_its_notification_read(link):
 
 
 async def test_replacement_makes_a_response_unseen_again(link):
-    assignment = await link.assign()
-    response = await link.answer(assignment, {"mood": 3})
+    assignment = await link.assign_template()
+    response = await link.submit_answers(assignment, {"mood": 3})
     await link.practitioner.post(f"/responses/{response['id']}/seen")
 
-    await link.answer(assignment, {"mood": 4})
+    await link.submit_answers(assignment, {"mood": 4})
 
     assert [item["seenByPractitioner"] for item in await link.list_responses()] == [False]
 
 
 async def test_pages_list_responses_newest_first(link, clock):
-    assignment = await link.assign()
+    assignment = await link.assign_template()
     for due_date in list_dates("2027-01-13", 3):
-        await link.answer(assignment, {"mood": 5}, due_date)
+        await link.submit_answers(assignment, {"mood": 5}, due_date)
         clock.advance_time(days=1)
     path = f"/links/{link.id}/responses"
 

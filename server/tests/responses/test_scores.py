@@ -33,12 +33,12 @@ async def test_total_falls_in_the_published_band(link, title, total, expected_ba
 
 
 async def test_response_to_another_activity_has_no_score(link):
-    assert (await link.check_in())["score"] is None
+    assert (await link.submit_check_in())["score"] is None
 
 
 @pytest.mark.parametrize("answer", [None, "Sometimes", 2])
 async def test_measure_needs_one_of_the_options_for_every_item(link, answer):
-    assignment = await link.assign("PHQ-9", "once")
+    assignment = await link.assign_template("PHQ-9", "once")
 
     response = await link.put_response(assignment, build_measure_answers("PHQ-9", 0) | {"item_4": answer})
 

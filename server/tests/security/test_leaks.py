@@ -15,10 +15,11 @@ from midweek.core.logging import configure_logging
 from midweek.files.upload import MAX_FILE_SIZE_BYTES
 from tests.support.accounts import PASSWORD
 from tests.support.database import dump_database, execute_sql, list_table_names
-from tests.support.messaging import WAIT_TIMEOUT_SECONDS, list_stored_files
+from tests.support.files import list_stored_files
 from tests.support.practice import CONTENT_MARKER, FILE_CONTENT, NAME_MARKER, create_practice
 from tests.support.route_rules import ROUTE_RULES, build_authorized_request, get_rightful_sender
 from tests.support.socket_rules import build_payloads
+from tests.support.waiting import WAIT_TIMEOUT_SECONDS
 
 MARKERS = (NAME_MARKER, CONTENT_MARKER, PASSWORD)
 MARKED_TEXT = " ".join(MARKERS)
@@ -105,11 +106,11 @@ async def exercise_route(practice, database_url, rule):
 async def exercise_socket_events(practice, database_url, socket, run):
     for event, payload in build_payloads(practice.link, practice.link.client).items():
         for invalid_payload in [MARKED_TEXT, dict.fromkeys(payload, INVALID_VALUES[0])]:
-            run.record_acknowledgement(await socket.call(event, invalid_payload))
+            run.record_acknowledgement(await socket.call_event(event, invalid_payload))
         await set_write_failures(database_url, is_enabled=True)
-        run.record_acknowledgement(await socket.call(event, payload))
+        run.record_acknowledgement(await socket.call_event(event, payload))
         await set_write_failures(database_url, is_enabled=False)
-        assert "error" not in await socket.call(event, payload)
+        assert "error" not in await socket.call_event(event, payload)
 
 
 @pytest.fixture

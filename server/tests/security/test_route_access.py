@@ -114,7 +114,7 @@ async def test_another_account_of_the_same_role_is_refused(practice, runtime, ro
 async def test_party_of_an_archived_link_is_refused(practice, runtime, role):
     caller, rules = practice.get_party(role), list_rules(role, Scope.LINK_RECORD)
     requests = await build_requests(practice, rules, role, reauthenticated_caller=caller)
-    await practice.link.update(status="archived")
+    await practice.link.update_fields(status="archived")
 
     refusals = await collect_refusals(runtime, requests, caller)
 
@@ -163,6 +163,6 @@ async def test_lists_hide_a_link_from_another_account(practice, role):
 @for_each_role
 async def test_lists_hide_an_archived_link(practice, role):
     rules = list_rules(role, Scope.ACTIVE_LINKS)
-    await practice.link.update(status="archived")
+    await practice.link.update_fields(status="archived")
 
     assert await list_routes_naming_link(practice, rules, role, practice.get_party(role)) == []

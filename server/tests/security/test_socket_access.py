@@ -16,12 +16,13 @@ for_each_role = pytest.mark.parametrize("role", Role)
 @pytest.fixture(autouse=True)
 async def send_unread_message(practice, connect_socket):
     """Gives `message:read` something to change."""
-    await (await connect_socket(practice.link.client)).send(practice.link)
+    await (await connect_socket(practice.link.client)).send_message(practice.link)
 
 
 async def collect_error_codes(socket, payloads):
     return {
-        event: (await socket.call(event, payload)).get("error", {}).get("code") for event, payload in payloads.items()
+        event: (await socket.call_event(event, payload)).get("error", {}).get("code")
+        for event, payload in payloads.items()
     }
 
 
@@ -63,8 +64,8 @@ async def test_another_account_is_refused(practice, runtime, connect_socket, rol
 @for_each_role
 async def test_party_of_an_archived_link_is_refused(practice, runtime, connect_socket, role):
     socket, payloads = await connect_socket(practice.get_party(role)), build_channel_payloads(practice.link)
-    await socket.join(practice.link)
-    await practice.link.update(status="archived")
+    await socket.join_channel(practice.link)
+    await practice.link.update_fields(status="archived")
 
     refusals = await collect_refusals(runtime, socket, payloads)
 
@@ -99,10 +100,10 @@ async def test_send_and_read_receipt_are_audited(practice, database_url, connect
 
 async def test_repeated_send_audits_the_stored_message_that_it_returns(practice, database_url, connect_socket):
     socket, message_id = await connect_socket(practice.link.client), str(uuid4())
-    await socket.send(practice.link, id=message_id)
+    await socket.send_message(practice.link, id=message_id)
     audit_log = await watch_audit_log(database_url)
 
-    await socket.send(practice.link, id=message_id)
+    await socket.send_message(practice.link, id=message_id)
 
     assert await audit_log.list_events() == [("list", "success", practice.link.client.id, practice.link.id)]
 

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from tests.support.database import dump_database, execute_sql
-from tests.support.messaging import list_stored_files
+from tests.support.files import list_stored_files
 
 # A refusal is audited and counted.
 TABLES_WRITTEN_BY_REFUSALS = ("audit_event", "throttle_counter")

@@ -7,7 +7,7 @@ import httpx
 import pyotp
 
 from midweek.accounts.auth_sessions import start_auth_session
-from midweek.accounts.models import Authenticator, Client, Credential, Practitioner, Role
+from midweek.accounts.models import Account, Authenticator, Client, Credential, Practitioner, Role
 from midweek.accounts.service import create_account
 from midweek.accounts.tokens import ACCESS_TOKEN_LIFETIME, TokenClaims, TokenType, encode_token
 from midweek.core.context import Runtime, open_context
@@ -40,6 +40,12 @@ class Actor:
 
     def use_http_client(self, http_client):
         return replace(self, http_client=http_client)
+
+    async def add_auth_session(self):
+        """Return this account as signed in on another device."""
+        async with open_context(self.runtime) as context:
+            auth_session = await start_auth_session(context, await context.db_session.get(Account, self.id))
+        return replace(self, auth_session_id=auth_session.id)
 
     def get_totp_code(self):
         return pyotp.TOTP(self.totp_secret).at(self.runtime.services.clock.get_current_time())
@@ -87,3 +93,8 @@ async def create_actor(runtime, http_client, role, *, email=None, **profile_fiel
         profile.sqlmodel_update({"time_zone": TIME_ZONE, **profile_fields})
         auth_session = await start_auth_session(context, account)
     return Actor(account.id, role, email, auth_session.id, totp_secret, runtime, http_client)
+
+
+async def register_push_token(practitioner, push_token="push-token"):
+    response = await practitioner.put("/me/push-token", json={"token": push_token})
+    assert response.is_success, response.text

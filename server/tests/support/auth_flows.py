@@ -15,10 +15,6 @@ WRONG_PASSWORD = "not the right password"
 WRONG_CODE = "12345"
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 @dataclass(frozen=True)
 class AuthFlows:
     http_client: httpx.AsyncClient

@@ -7,21 +7,12 @@ from uuid import uuid4
 import pytest
 
 from tests.support.accounts import Actor
+from tests.support.api import list_items, read_json
 
 DAILY_MOOD = "Daily mood check-in"
 GRATITUDE_JOURNAL = "Gratitude journal"
 MEASURE_OPTIONS = ["Not at all", "Several days", "More than half the days", "Nearly every day"]
 MEASURE_ITEM_COUNTS = {"PHQ-9": 9, "GAD-7": 7}
-
-
-def read_json(response):
-    """Return the body of a request that is expected to succeed."""
-    assert response.is_success, response.text
-    return response.json()
-
-
-def read_error(response):
-    return response.status_code, response.json()["code"]
 
 
 def list_dates(first_date, day_count):
@@ -36,12 +27,20 @@ def build_measure_answers(title, total):
     }
 
 
-async def list_items(actor, path, **params):
-    return read_json(await actor.get(path, params=params))["items"]
-
-
 async def get_template(practitioner, title):
     return next(template for template in await list_items(practitioner, "/templates") if template["title"] == title)
+
+
+async def post_client_invitation(client, email):
+    return await client.post("/companion/invitations", json={"inviteeEmail": email})
+
+
+async def post_practitioner_invitation(practitioner, email, name="Maya O."):
+    return await practitioner.post("/invitations", json={"inviteeName": name, "inviteeEmail": email})
+
+
+async def redeem_code(client, code):
+    return await client.post("/companion/invitations/redeem", json={"code": code})
 
 
 async def post_assignment(practitioner, body, *, idempotency_key=None):
@@ -59,7 +58,7 @@ class Link:
     practitioner: Actor
     client: Actor
 
-    async def update(self, **fields):
+    async def update_fields(self, **fields):
         return read_json(await self.practitioner.patch(f"/links/{self.id}", json=fields))
 
     async def get_detail(self):
@@ -76,7 +75,7 @@ class Link:
         template = await get_template(self.practitioner, title)
         return {"linkId": self.id, "templateId": template["id"], "recurrence": recurrence, **fields}
 
-    async def assign(self, title=DAILY_MOOD, recurrence="daily", **fields):
+    async def assign_template(self, title=DAILY_MOOD, recurrence="daily", **fields):
         body = await self.build_assignment_body(title, recurrence, **fields)
         return read_json(await post_assignment(self.practitioner, body))
 
@@ -95,25 +94,25 @@ class Link:
         path = f"/companion/assignments/{assignment['id']}/responses/{due_date or assignment['startDate']}"
         return await self.client.put(path, json={"answers": answers})
 
-    async def answer(self, assignment, answers, due_date=None):
+    async def submit_answers(self, assignment, answers, due_date=None):
         return read_json(await self.put_response(assignment, answers, due_date))
 
-    async def check_in(self, **answers):
+    async def submit_check_in(self, **answers):
         """Send the daily mood check-in once, and answer it today."""
-        return await self.answer(await self.assign(DAILY_MOOD, "once"), {"mood": 5} | answers)
+        return await self.submit_answers(await self.assign_template(DAILY_MOOD, "once"), {"mood": 5} | answers)
 
     async def answer_measure(self, title, total, **answers):
-        return await self.answer(await self.assign(title, "once"), build_measure_answers(title, total) | answers)
+        return await self.submit_answers(
+            await self.assign_template(title, "once"), build_measure_answers(title, total) | answers
+        )
 
     async def list_responses(self):
         return await list_items(self.practitioner, f"/links/{self.id}/responses")
 
 
 async def link_accounts(practitioner, client, name="Maya Okafor"):
-    invitation = read_json(
-        await practitioner.post("/invitations", json={"inviteeName": name, "inviteeEmail": client.email})
-    )
-    link = read_json(await client.post("/companion/invitations/redeem", json={"code": invitation["code"]}))
+    invitation = read_json(await post_practitioner_invitation(practitioner, client.email, name))
+    link = read_json(await redeem_code(client, invitation["code"]))
     return Link(link["id"], link["chatChannelId"], practitioner, client)
 
 

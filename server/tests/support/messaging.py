@@ -1,4 +1,4 @@
-"""Sockets against a real server on loopback, and shared files."""
+"""Sockets against a real server on loopback."""
 
 import asyncio
 import socket
@@ -12,20 +12,9 @@ import uvicorn
 
 from midweek.main import create_app
 from midweek.serving import build_server_config
-from tests.support.care import Link, list_items, read_json
-
-WAIT_TIMEOUT_SECONDS = 30
-POLL_INTERVAL_SECONDS = 0.01
-
-PDF_CONTENT = b"%PDF-1.7\nSafety plan: call my sister.\n%%EOF\n"
-JPEG_CONTENT = b"\xff\xd8\xff\xe0\x00\x10JFIF\x00\x01\xff\xd9"
-PNG_CONTENT = b"\x89PNG\r\n\x1a\n\x00\x00\x00\rIHDR"
-
-
-async def wait_until(is_satisfied, timeout_seconds=WAIT_TIMEOUT_SECONDS):
-    async with asyncio.timeout(timeout_seconds):
-        while not is_satisfied():  # noqa: ASYNC110 (the condition is state of another task or process)
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
+from tests.support.api import list_items
+from tests.support.care import Link
+from tests.support.waiting import WAIT_TIMEOUT_SECONDS, wait_until
 
 
 class Socket:
@@ -42,23 +31,23 @@ class Socket:
         await self.client.connect(server_url, auth=auth, transports=["websocket"], wait=False)
         await wait_until(lambda: self.client.namespaces or self.refusal)
 
-    async def call(self, event, payload):
+    async def call_event(self, event, payload):
         return await self.client.call(event, payload, timeout=WAIT_TIMEOUT_SECONDS)
 
-    async def join(self, link):
-        return await self.call("channel:join", {"channelId": link.channel_id})
+    async def join_channel(self, link):
+        return await self.call_event("channel:join", {"channelId": link.channel_id})
 
-    async def send(self, link, text="Hello", **fields):
+    async def send_message(self, link, text="Hello", **fields):
         """Return the acknowledgement of `message:send`."""
         payload = {"id": str(uuid4()), "channelId": link.channel_id, "text": text, **fields}
-        return await self.call("message:send", payload)
+        return await self.call_event("message:send", payload)
 
-    async def read(self, link, sequence):
-        return await self.call("message:read", {"channelId": link.channel_id, "sequence": sequence})
+    async def send_read_receipt(self, link, sequence):
+        return await self.call_event("message:read", {"channelId": link.channel_id, "sequence": sequence})
 
     async def list_payloads(self, event):
         """Return the payloads of `event` so far, after a round trip behind which no earlier event can be pending."""
-        await self.call("typing", None)
+        await self.call_event("typing", None)
         return self._get_payloads(event)
 
     async def wait_for_payload(self, event):
@@ -83,24 +72,6 @@ class Chat:
 
 async def list_messages(actor, link, **params):
     return await list_items(actor, f"/channels/{link.channel_id}/messages", **params)
-
-
-async def post_file(actor, link, name="plan.pdf", content=PDF_CONTENT, declared_type="application/pdf"):
-    return await actor.post(f"/links/{link.id}/files", files={"file": (name, content, declared_type)})
-
-
-async def upload_file(actor, link, name="plan.pdf", content=PDF_CONTENT):
-    return read_json(await post_file(actor, link, name, content))
-
-
-def list_stored_files(settings):
-    """Return every file in the storage directory, partial ones included."""
-    return [path for path in settings.file_storage_directory.rglob("*") if path.is_file()]
-
-
-async def register_push_token(practitioner, push_token="push-token"):
-    response = await practitioner.put("/me/push-token", json={"token": push_token})
-    assert response.is_success, response.text
 
 
 @pytest.fixture
@@ -150,6 +121,6 @@ async def connect_socket(server_url):
 @pytest.fixture
 async def chat(live_link, connect_socket):
     chat = Chat(live_link, await connect_socket(live_link.practitioner), await connect_socket(live_link.client))
-    await chat.practitioner_socket.join(live_link)
-    await chat.client_socket.join(live_link)
+    await chat.practitioner_socket.join_channel(live_link)
+    await chat.client_socket.join_channel(live_link)
     return chat

@@ -7,10 +7,11 @@ from uuid import uuid4
 import pytest
 
 from midweek.accounts.models import Role
-from tests.support.accounts import Actor, create_actor
+from tests.support.accounts import Actor, create_actor, register_push_token
+from tests.support.api import list_items, read_json
 from tests.support.auth_flows import AuthFlows
-from tests.support.care import Link, link_accounts, list_items, read_json
-from tests.support.messaging import PDF_CONTENT, register_push_token, upload_file
+from tests.support.care import Link, link_accounts
+from tests.support.files import PDF_CONTENT, upload_file
 
 # Names and emails are readable in the database; content is encrypted.
 NAME_MARKER = "qzxname"
@@ -78,8 +79,8 @@ async def _create_records(link):
     """The assignment has one answered slot, yesterday's, and one due slot."""
     read_json(await link.practitioner.post("/templates", json=TEMPLATE_CONTENT))
     yesterday = (await link.get_overview())["dailyMoods"][-2]["date"]
-    assignment = await link.assign(TEMPLATE_CONTENT["title"], startDate=yesterday, note=CONTENT_MARKER)
-    response = await link.answer(assignment, build_answers(mood=4))
+    assignment = await link.assign_template(TEMPLATE_CONTENT["title"], startDate=yesterday, note=CONTENT_MARKER)
+    response = await link.submit_answers(assignment, build_answers(mood=4))
     (help_request,) = (await link.get_overview())["helpRequests"]
     (notification,) = await list_items(link.practitioner, "/notifications")
     shared_file = await upload_file(link.client, link, FILE_NAME, FILE_CONTENT)

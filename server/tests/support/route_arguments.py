@@ -6,12 +6,10 @@ Each builder takes the `Practice` and that caller, and creates whatever the requ
 from dataclasses import dataclass, field
 from uuid import uuid4
 
-from midweek.accounts.auth_sessions import start_auth_session
-from midweek.accounts.models import Account, Role
-from midweek.core.context import open_context
+from midweek.accounts.models import Role
 from tests.support.accounts import PASSWORD
-from tests.support.care import read_json
-from tests.support.messaging import upload_file
+from tests.support.api import read_json
+from tests.support.files import upload_file
 from tests.support.practice import (
     CONTENT_MARKER,
     FILE_CONTENT,
@@ -89,9 +87,8 @@ async def build_authenticator_confirmation(practice, caller):
 
 
 async def build_second_auth_session(_practice, caller):
-    async with open_context(caller.runtime) as context:
-        auth_session = await start_auth_session(context, await context.db_session.get(Account, caller.id))
-    return Arguments({"auth_session_id": str(auth_session.id)})
+    other_device = await caller.add_auth_session()
+    return Arguments({"auth_session_id": str(other_device.auth_session_id)})
 
 
 async def build_template_retirement(_practice, caller):
@@ -124,13 +121,13 @@ async def build_assignment(practice, _caller):
 
 
 async def build_assignment_update(practice, _caller):
-    assignment = await practice.link.assign()
+    assignment = await practice.link.assign_template()
     return Arguments({"assignment_id": assignment["id"]}, json={"status": "paused", "note": CONTENT_MARKER})
 
 
 async def build_response_replacement(practice, _caller):
-    assignment = await practice.link.assign(templateId=practice.record_ids["template_id"])
-    await practice.link.answer(assignment, build_answers(mood=5))
+    assignment = await practice.link.assign_template(templateId=practice.record_ids["template_id"])
+    await practice.link.submit_answers(assignment, build_answers(mood=5))
     path_parameters = {"assignment_id": assignment["id"], "due_date": assignment["startDate"]}
     return Arguments(path_parameters, json={"answers": build_answers(mood=6)})
 

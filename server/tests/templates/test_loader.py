@@ -4,7 +4,8 @@ import pytest
 
 from midweek.core.context import open_context
 from midweek.templates.loader import LIBRARY_DIRECTORY, InvalidTemplateFileError, load_builtin_templates, read_library
-from tests.support.care import get_template, list_items
+from tests.support.api import list_items
+from tests.support.care import get_template
 
 
 @pytest.fixture

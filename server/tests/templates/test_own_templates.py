@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.care import GRATITUDE_JOURNAL, get_template, list_items, post_assignment, read_error, read_json
+from tests.support.api import list_items, read_error, read_json
+from tests.support.care import GRATITUDE_JOURNAL, get_template, post_assignment
 
 TEXT_PROMPT = {"key": "walk", "type": "text", "label": "Where did you walk?", "required": True}
 MOOD_PROMPT = {"key": "mood", "type": "mood_scale", "label": "Your mood", "required": False}
@@ -25,15 +26,15 @@ async def test_own_template_comes_before_the_built_in_ones(practitioner, templat
 
 
 async def test_recently_sent_templates_come_first(link, template, clock):
-    await link.assign("Thought record", "once")
+    await link.assign_template("Thought record", "once")
     clock.advance_time(minutes=1)
-    await link.assign("Sleep diary", "once")
+    await link.assign_template("Sleep diary", "once")
 
     assert (await list_titles(link.practitioner))[:3] == ["Sleep diary", "Thought record", "Evening walk"]
 
 
 async def test_sends_by_another_practitioner_do_not_count_as_recent(link, create_practitioner):
-    await link.assign(GRATITUDE_JOURNAL, "once")
+    await link.assign_template(GRATITUDE_JOURNAL, "once")
 
     assert (await get_template(await create_practitioner(), GRATITUDE_JOURNAL))["lastSentAt"] is None
 
@@ -77,7 +78,7 @@ async def test_only_changed_content_makes_a_new_version(practitioner, template, 
 
 
 async def test_response_keeps_its_prompts_after_the_template_is_edited(link, template):
-    response = await link.answer(await link.assign("Evening walk", "once"), {"walk": "The park"})
+    response = await link.submit_answers(await link.assign_template("Evening walk", "once"), {"walk": "The park"})
 
     await link.practitioner.put(f"/templates/{template['id']}", json=EDITED_CONTENT)
 
@@ -88,13 +89,13 @@ async def test_response_keeps_its_prompts_after_the_template_is_edited(link, tem
 async def test_new_assignment_takes_the_latest_version(link, template):
     await link.practitioner.put(f"/templates/{template['id']}", json=EDITED_CONTENT)
 
-    assert (await link.assign("Morning walk"))["templateVersion"] == 2
+    assert (await link.assign_template("Morning walk"))["templateVersion"] == 2
 
 
 async def test_response_to_optional_prompts_needs_one_answer(link, template):
     await link.practitioner.put(f"/templates/{template['id']}", json=EDITED_CONTENT)
 
-    response = await link.put_response(await link.assign("Morning walk"), {"mood": None})
+    response = await link.put_response(await link.assign_template("Morning walk"), {"mood": None})
 
     assert list(response.json()["fields"]) == ["answers"]
 
@@ -113,7 +114,7 @@ async def test_retired_template_cannot_be_assigned(link, template):
 
 
 async def test_assignment_of_a_retired_template_can_still_be_answered(link, template):
-    assignment = await link.assign("Evening walk")
+    assignment = await link.assign_template("Evening walk")
     await link.practitioner.delete(f"/templates/{template['id']}")
 
     assert (await link.put_response(assignment, {"walk": "The park"})).status_code == 200

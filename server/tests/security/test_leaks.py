@@ -17,7 +17,7 @@ from tests.support.accounts import PASSWORD
 from tests.support.database import dump_database, execute_sql, list_table_names
 from tests.support.files import list_stored_files
 from tests.support.practice import CONTENT_MARKER, FILE_CONTENT, NAME_MARKER, create_practice
-from tests.support.route_rules import ROUTE_RULES, build_authorized_request, get_rightful_sender
+from tests.support.route_rules import ROUTE_RULES, build_authorized_request, get_authorized_sender
 from tests.support.socket_rules import build_payloads
 from tests.support.waiting import WAIT_TIMEOUT_SECONDS
 
@@ -27,7 +27,7 @@ INVALID_VALUES = ({MARKED_TEXT: [MARKED_TEXT]}, f"{MARKED_TEXT}\0")
 
 
 @dataclass
-class Run:
+class RecordedOutput:
     log: io.StringIO
     error_bodies: list = field(default_factory=list)
     totp_secrets: list = field(default_factory=list)
@@ -94,7 +94,7 @@ async def send_invalid_requests(request, sender):
 async def exercise_route(practice, database_url, rule):
     """Send the route's request with invalid values, then while writes fail, then successfully."""
     role = rule.roles[0]
-    sender = get_rightful_sender(practice, rule, role)
+    sender = get_authorized_sender(practice, rule, role)
     request = await build_authorized_request(practice, rule, role)
     await send_invalid_requests(request, sender)
     await set_write_failures(database_url, is_enabled=True)
@@ -103,12 +103,12 @@ async def exercise_route(practice, database_url, rule):
     (await request.send(sender)).raise_for_status()
 
 
-async def exercise_socket_events(practice, database_url, socket, run):
+async def exercise_socket_events(practice, database_url, socket, output):
     for event, payload in build_payloads(practice.link, practice.link.client).items():
         for invalid_payload in [MARKED_TEXT, dict.fromkeys(payload, INVALID_VALUES[0])]:
-            run.record_acknowledgement(await socket.call_event(event, invalid_payload))
+            output.record_acknowledgement(await socket.call_event(event, invalid_payload))
         await set_write_failures(database_url, is_enabled=True)
-        run.record_acknowledgement(await socket.call_event(event, payload))
+        output.record_acknowledgement(await socket.call_event(event, payload))
         await set_write_failures(database_url, is_enabled=False)
         assert "error" not in await socket.call_event(event, payload)
 
@@ -126,30 +126,30 @@ def server_log(monkeypatch):
 
 
 @pytest.fixture
-async def run(server_log, server_url, connect_socket, auth_flows, runtime, database_url):
-    run = Run(server_log)
+async def output(server_log, server_url, connect_socket, auth_flows, runtime, database_url):
+    output = RecordedOutput(server_log)
     await install_write_failure_triggers(database_url)
     async with httpx.AsyncClient(
         base_url=server_url,
         timeout=WAIT_TIMEOUT_SECONDS,
         trust_env=False,
-        event_hooks={"response": [run.record_response]},
+        event_hooks={"response": [output.record_response]},
     ) as http_client:
         practice = await create_practice(replace(auth_flows, http_client=http_client), runtime)
-        run.totp_secrets.append(practice.other_practitioner.totp_secret)
+        output.totp_secrets.append(practice.other_practitioner.totp_secret)
         await practice.auth_flows.log_in(practice.link.client.email, MARKED_TEXT, Role.CLIENT)
-        run.record_acknowledgement({"error": (await connect_socket(auth={"token": MARKED_TEXT})).refusal})
-        await exercise_socket_events(practice, database_url, await connect_socket(practice.link.client), run)
+        output.record_acknowledgement({"error": (await connect_socket(auth={"token": MARKED_TEXT})).refusal})
+        await exercise_socket_events(practice, database_url, await connect_socket(practice.link.client), output)
         for rule in ROUTE_RULES:
             await exercise_route(practice, database_url, rule)
         # Leaves a pending TOTP secret in a challenge.
         headers = await practice.other_practitioner.get_reauthentication_headers()
         await practice.other_practitioner.post("/auth/authenticator", headers=headers)
-    return run
+    return output
 
 
-async def test_no_marker_reaches_a_log_push_mail_or_error_body(run, push_sender, mailer):
-    log, error_bodies = run.log.getvalue(), "\n".join(run.error_bodies)
+async def test_no_marker_reaches_a_log_push_mail_or_error_body(output, push_sender, mailer):
+    log, error_bodies = output.log.getvalue(), "\n".join(output.error_bodies)
     pushes = "\n".join(f"{push.title} {push.data}" for _, push in push_sender.pushes)
     mails = "\n".join(f"{mail.subject} {mail.body}" for mail in mailer.mails)
 
@@ -160,10 +160,10 @@ async def test_no_marker_reaches_a_log_push_mail_or_error_body(run, push_sender,
     assert {push.title for _, push in push_sender.pushes} == {"New message", "Activity completed", "New invitation"}
     assert "Your Midweek code" in mails
     for text in (log, pushes, mails, error_bodies):
-        assert find_values([*MARKERS, *run.totp_secrets], text) == []
+        assert find_values([*MARKERS, *output.totp_secrets], text) == []
 
 
-async def test_database_and_file_directory_hold_no_readable_content_or_secret(run, database_url, settings):
+async def test_database_and_file_directory_hold_no_readable_content_or_secret(output, database_url, settings):
     tables = await dump_database(database_url)
     stored_files = [f"{path.name} {path.read_bytes()}" for path in list_stored_files(settings)]
 
@@ -171,7 +171,7 @@ async def test_database_and_file_directory_hold_no_readable_content_or_secret(ru
     assert find_values([NAME_MARKER], str(tables)) == [NAME_MARKER]
     assert len(stored_files) == len(tables["shared_file"])
     for name, rows in [*tables.items(), ("stored files", stored_files)]:
-        assert find_values([CONTENT_MARKER, PASSWORD, *run.totp_secrets], str(rows)) == [], name
+        assert find_values([CONTENT_MARKER, PASSWORD, *output.totp_secrets], str(rows)) == [], name
 
 
 async def test_search_finds_an_unencrypted_bytea_in_a_dump(database_url):

@@ -7,7 +7,7 @@ from fastapi.routing import iter_route_contexts
 
 from midweek.accounts.models import Role
 from tests.support.access import capture_state
-from tests.support.route_rules import ROUTE_RULES, Scope, build_authorized_request, get_rightful_sender, list_rules
+from tests.support.route_rules import ROUTE_RULES, Scope, build_authorized_request, get_authorized_sender, list_rules
 
 PROTECTED_SCOPES = [scope for scope in Scope if scope is not Scope.PUBLIC]
 UNAUTHORIZED = (401, "unauthorized")
@@ -56,12 +56,12 @@ def test_every_route_is_classified(shared_api):
 
 
 @for_each_role
-async def test_rightful_caller_succeeds(practice, role):
+async def test_authorized_caller_succeeds(practice, role):
     errors = {}
 
     for rule in list_rules(role):
         request = await build_authorized_request(practice, rule, role)
-        response = await request.send(get_rightful_sender(practice, rule, role))
+        response = await request.send(get_authorized_sender(practice, rule, role))
         if not response.is_success:
             errors[rule.route] = response.text
 
@@ -102,12 +102,15 @@ async def test_other_party_of_the_link_is_refused_for_their_role(practice, runti
 
 @for_each_role
 async def test_another_account_of_the_same_role_is_refused(practice, runtime, role):
-    stranger, rules = practice.get_stranger(role), list_rules(role, Scope.OWN_RECORD, Scope.LINK_RECORD)
-    requests = await build_requests(practice, rules, role, reauthenticated_caller=stranger)
+    unrelated_account, rules = (
+        practice.get_unrelated_account(role),
+        list_rules(role, Scope.OWN_RECORD, Scope.LINK_RECORD),
+    )
+    requests = await build_requests(practice, rules, role, reauthenticated_caller=unrelated_account)
 
-    refusals = await collect_refusals(runtime, requests, stranger)
+    refusals = await collect_refusals(runtime, requests, unrelated_account)
 
-    assert refusals == {rule.route: rule.stranger_error for rule in rules}
+    assert refusals == {rule.route: rule.unrelated_account_error for rule in rules}
 
 
 @for_each_role
@@ -133,15 +136,18 @@ async def test_caller_without_reauthentication_is_refused(practice, runtime, rol
 
 @for_each_role
 async def test_refusal_of_someone_elses_record_equals_that_of_a_missing_one(practice, role):
-    stranger = practice.get_stranger(role)
+    unrelated_account = practice.get_unrelated_account(role)
     rules = [rule for rule in list_rules(role, Scope.OWN_RECORD, Scope.LINK_RECORD) if "{" in rule.route]
     missing_id = str(uuid4())
 
-    for request in await build_requests(practice, rules, role, reauthenticated_caller=stranger):
+    for request in await build_requests(practice, rules, role, reauthenticated_caller=unrelated_account):
         path_parameters = request.arguments.path_parameters
         id_name = next(name for name in path_parameters if f"{{{name}}}" in request.rule.route)
         missing_request = request.replace_arguments(path_parameters=path_parameters | {id_name: missing_id})
-        response, missing_response = await request.send(stranger), await missing_request.send(stranger)
+        response, missing_response = (
+            await request.send(unrelated_account),
+            await missing_request.send(unrelated_account),
+        )
 
         assert response.text.replace(path_parameters[id_name], missing_id) == missing_response.text
 
@@ -157,7 +163,7 @@ async def test_lists_show_a_link_to_its_party(practice, role):
 async def test_lists_hide_a_link_from_another_account(practice, role):
     rules = [rule for rule in list_rules(role, Scope.ACCOUNT, Scope.ACTIVE_LINKS) if rule.route.startswith("GET")]
 
-    assert await list_routes_naming_link(practice, rules, role, practice.get_stranger(role)) == []
+    assert await list_routes_naming_link(practice, rules, role, practice.get_unrelated_account(role)) == []
 
 
 @for_each_role

@@ -2,18 +2,18 @@ import pytest
 
 from midweek.accounts.models import Role
 from tests.support.access import watch_audit_log
-from tests.support.route_rules import Scope, build_authorized_request, get_rightful_sender, list_rules
+from tests.support.route_rules import Scope, build_authorized_request, get_authorized_sender, list_rules
 
 pytestmark = pytest.mark.parametrize("role", Role)
 
 
 async def collect_audit_events(practice, database_url, rules, role, *, sender=None):
-    """Return the audit events of each route when `sender`, by default the rightful one, calls it."""
+    """Return the audit events of each route when `sender`, by default the authorized one, calls it."""
     events = {}
     for rule in rules:
         request = await build_authorized_request(practice, rule, role)
         audit_log = await watch_audit_log(database_url)
-        await request.send(sender or get_rightful_sender(practice, rule, role))
+        await request.send(sender or get_authorized_sender(practice, rule, role))
         events[rule.route] = await audit_log.list_events()
     return events
 
@@ -38,11 +38,11 @@ async def test_audit_event_of_a_links_record_names_the_caller_and_the_link(pract
 
 
 async def test_refused_access_to_a_links_record_is_audited_as_denied(practice, database_url, role):
-    stranger, rules = practice.get_stranger(role), list_rules(role, Scope.LINK_RECORD)
+    unrelated_account, rules = practice.get_unrelated_account(role), list_rules(role, Scope.LINK_RECORD)
 
-    events = await collect_audit_events(practice, database_url, rules, role, sender=stranger)
+    events = await collect_audit_events(practice, database_url, rules, role, sender=unrelated_account)
 
-    assert events == {rule.route: [("access", "denied", stranger.id, None)] for rule in rules}
+    assert events == {rule.route: [("access", "denied", unrelated_account.id, None)] for rule in rules}
 
 
 async def test_unaudited_route_returns_nothing_about_a_client(practice, role):
@@ -50,6 +50,6 @@ async def test_unaudited_route_returns_nothing_about_a_client(practice, role):
 
     for rule in (rule for rule in list_rules(role) if not rule.audit_action):
         request = await build_authorized_request(practice, rule, role)
-        response = await request.send(get_rightful_sender(practice, rule, role))
+        response = await request.send(get_authorized_sender(practice, rule, role))
 
         assert [value for value in client_values if value in response.text] == [], rule.route

@@ -25,7 +25,7 @@ from schemathesis.specs.openapi.checks import (
 from midweek.accounts.models import Role
 from tests.support.practice import create_practice
 from tests.support.route_arguments import Arguments
-from tests.support.route_rules import ROUTE_RULES, build_authorized_request, get_rightful_sender, list_rules
+from tests.support.route_rules import ROUTE_RULES, build_authorized_request, get_authorized_sender, list_rules
 
 OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
 EXAMPLE_COUNT = int(os.environ.get("SCHEMATHESIS_EXAMPLE_COUNT", "4"))
@@ -121,7 +121,7 @@ async def test_response_to_a_valid_request_matches_the_schema(practice, role):
     for rule in list_rules(role):
         request = await build_authorized_request(practice, rule, role)
 
-        response = await request.send(get_rightful_sender(practice, rule, role))
+        response = await request.send(get_authorized_sender(practice, rule, role))
 
         response.request.read()  # Schemathesis cannot read the streamed body of an upload.
         case = get_operation(rule.route).Case(path_parameters=request.arguments.path_parameters)

@@ -39,7 +39,7 @@ async def test_every_event_is_classified(practice):
 
 
 @for_each_role
-async def test_rightful_caller_succeeds(practice, connect_socket, role):
+async def test_authorized_caller_succeeds(practice, connect_socket, role):
     caller = practice.get_party(role)
     payloads = build_payloads(practice.link, caller)
 
@@ -56,7 +56,7 @@ async def test_anonymous_caller_cannot_connect(connect_socket):
 async def test_another_account_is_refused(practice, runtime, connect_socket, role):
     payloads = build_channel_payloads(practice.link)
 
-    refusals = await collect_refusals(runtime, await connect_socket(practice.get_stranger(role)), payloads)
+    refusals = await collect_refusals(runtime, await connect_socket(practice.get_unrelated_account(role)), payloads)
 
     assert refusals == dict.fromkeys(payloads, "not_found")
 
@@ -110,10 +110,10 @@ async def test_repeated_send_audits_the_stored_message_that_it_returns(practice,
 
 @for_each_role
 async def test_every_refused_event_is_audited_as_denied(practice, database_url, connect_socket, role):
-    stranger, payloads = practice.get_stranger(role), build_channel_payloads(practice.link)
-    socket = await connect_socket(stranger)
+    unrelated_account, payloads = practice.get_unrelated_account(role), build_channel_payloads(practice.link)
+    socket = await connect_socket(unrelated_account)
     audit_log = await watch_audit_log(database_url)
 
     await collect_error_codes(socket, payloads)
 
-    assert await audit_log.list_events() == [("access", "denied", stranger.id, None)] * len(payloads)
+    assert await audit_log.list_events() == [("access", "denied", unrelated_account.id, None)] * len(payloads)

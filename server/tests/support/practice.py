@@ -57,7 +57,7 @@ class Practice:
     def get_party(self, role):
         return self.link.practitioner if role is Role.PRACTITIONER else self.link.client
 
-    def get_stranger(self, role):
+    def get_unrelated_account(self, role):
         return self.other_practitioner if role is Role.PRACTITIONER else self.other_client
 
     async def create_account(self, role):

@@ -1,6 +1,6 @@
-"""Builds the arguments with which the rightful caller of a route succeeds.
+"""Builds the arguments with which the authorized caller of a route succeeds.
 
-Each builder takes the `Practice` and that caller, and creates whatever the request uses up.
+Each builder takes the `Practice` and that caller, and creates whatever the request consumes.
 """
 
 from dataclasses import dataclass, field

@@ -33,7 +33,7 @@ class RouteRule:
     """None for a route that writes no audit event, and therefore must not return a client's data."""
     build_arguments: Callable = builders.build_no_arguments
     needs_reauthentication: bool = False
-    stranger_error: tuple[int, str] = (404, "not_found")
+    unrelated_account_error: tuple[int, str] = (404, "not_found")
 
     async def build_request(self, practice, role):
         """Return a request that succeeds for the practice's party of `role`."""
@@ -142,7 +142,7 @@ ROUTE_RULES = [
               needs_reauthentication=True),
     RouteRule("POST /auth/authenticator", PRACTITIONER, ACCOUNT, needs_reauthentication=True),
     RouteRule("POST /auth/authenticator/confirm", PRACTITIONER, OWN_RECORD, "replace_authenticator",
-              builders.build_authenticator_confirmation, stranger_error=(401, "challenge_expired")),
+              builders.build_authenticator_confirmation, unrelated_account_error=(401, "challenge_expired")),
     RouteRule("DELETE /auth/sessions/{auth_session_id}", BOTH_ROLES, OWN_RECORD, "revoke_auth_session",
               builders.build_second_auth_session),
     RouteRule("POST /auth/password/change", BOTH_ROLES, ACCOUNT, "change_password",
@@ -162,5 +162,5 @@ async def build_authorized_request(practice, rule, role):
     return await request.reauthenticate(practice.get_party(role))
 
 
-def get_rightful_sender(practice, rule, role):
+def get_authorized_sender(practice, rule, role):
     return practice.auth_flows.http_client if rule.scope is Scope.PUBLIC else practice.get_party(role)

@@ -131,7 +131,12 @@ def upgrade() -> None:
         postgresql_where=sa.text("cutoff_date IS NOT NULL"),
     )
     op.create_index("ix_assignment_last_sent", "assignment", ["practitioner_id", "template_id", "created_at"])
-    op.create_index("ix_assignment_link_status", "assignment", ["link_id", "status"])
+    op.create_index(
+        "ix_assignment_link_status",
+        "assignment",
+        ["link_id", "status"],
+        postgresql_include=["end_date", "created_at", "id"],
+    )
     op.create_table(
         "response",
         sa.Column("id", sa.Uuid(), nullable=False),

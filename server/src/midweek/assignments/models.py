@@ -45,7 +45,7 @@ class Assignment(SQLModel, table=True):
             ["template_id", "template_version"], ["template_version.template_id", "template_version.version"]
         ),
         UniqueConstraint("practitioner_id", "idempotency_key", name="uq_assignment_idempotency_key"),
-        Index("ix_assignment_link_status", "link_id", "status"),
+        Index("ix_assignment_link_status", "link_id", "status", postgresql_include=["end_date", "created_at", "id"]),
         Index("ix_assignment_cutoff", "link_id", "cutoff_date", postgresql_where=text("cutoff_date IS NOT NULL")),
         Index("ix_assignment_last_sent", "practitioner_id", "template_id", "created_at"),
     )

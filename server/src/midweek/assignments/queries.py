@@ -59,9 +59,11 @@ async def list_assignments(context: Context, link: AuthorizedLink, page_request:
     """Return the running assignments and then the past ones, each newest first."""
     today = link.get_client_date(context.now)
     running_rank = cast(case((is_running_since(today), 1), else_=0), BigInteger)
-    query = _DETAILS.where(Assignment.link_id == link.id)
+    sort_columns = (running_rank, col(Assignment.created_at), col(Assignment.id))
+    # The page is chosen from an index alone, so only its own rows are read from the table.
+    page_ids = apply_keyset(select(Assignment.id).where(Assignment.link_id == link.id), page_request, *sort_columns)
     result = await context.db_session.exec(
-        apply_keyset(query, page_request, running_rank, col(Assignment.created_at), col(Assignment.id))
+        _DETAILS.where(col(Assignment.id).in_(page_ids)).order_by(*(column.desc() for column in sort_columns))
     )
     await record_link_access(context, link, AuditAction.LIST, "assignment")
     return build_page(

@@ -11,9 +11,9 @@ import {
 
 async function openMenu(link) {
   const environment = createClientEnvironment({ link });
-  await openOverview(environment);
+  const app = await openOverview(environment);
   await pressButton('Client options');
-  return environment;
+  return { ...environment, ...app };
 }
 
 test('renaming trims the name and shows it in the header', async () => {
@@ -24,6 +24,32 @@ test('renaming trims the name and shows it in the header', async () => {
   await pressButton('Save');
 
   expect(await screen.findByRole('heading', { name: 'Maya O.' })).toBeOnTheScreen();
+});
+
+test('a typed name survives a restart', async () => {
+  const { relaunch } = await openMenu();
+  await pressButton('Rename');
+  await fireEvent.changeText(screen.getByLabelText('Name'), 'Maya O.');
+
+  await relaunch();
+  await pressButton(/^Maya Okafor/);
+  await pressButton('Client options');
+  await pressButton('Rename');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya O.');
+});
+
+test('a discarded name does not return', async () => {
+  await openMenu();
+  await pressButton('Rename');
+  await fireEvent.changeText(screen.getByLabelText('Name'), 'Maya O.');
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  await pressButton('Client options');
+  await pressButton('Rename');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya Okafor');
 });
 
 test('a blank name is refused', async () => {

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { findButton, getRequestBodies, pressButton } from '../clients/client-environment';
+import { createDeferredReply } from '../support/deferred-reply';
 import { renderApp } from '../support/render-app';
-import { buildInvitation, createInvitationEnvironment } from './invitation-environment';
+import { buildInvitation, createInvitationEnvironment, listInvitations } from './invitation-environment';
 
 async function fillInvitation(name, email) {
   const environment = createInvitationEnvironment();
@@ -59,4 +60,19 @@ test('the draft survives a restart', async () => {
   await pressButton('Invite client');
 
   expect(screen.getByLabelText('Client’s email')).toHaveDisplayValue('noah@');
+});
+
+test('a reply that arrives after the form was discarded leaves Clients on screen', async () => {
+  const { api } = await fillInvitation('Noah Kim', 'noah@example.com');
+  const { handler, sendReply } = createDeferredReply();
+  api.onPost('/invitations').reply(handler);
+  await pressButton('Create invitation');
+  await pressButton('Back');
+  await pressButton('Discard');
+  listInvitations(api, [buildInvitation()]);
+
+  await sendReply(201, buildInvitation());
+
+  expect(await findButton('Pending invitations, 1')).toBeOnTheScreen();
+  expect(screen.queryByText('Invitation ready for Noah')).toBeNull();
 });

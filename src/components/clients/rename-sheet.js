@@ -8,7 +8,7 @@ import { FormSheet } from '@/forms/form-sheet';
 import { createNameRule } from '@/forms/rules';
 import { TextField } from '@/forms/text-field';
 import { useFormSubmission } from '@/forms/use-form-submission';
-import { useValidatedForm } from '@/forms/use-validated-form';
+import { useSheetForm } from '@/forms/use-sheet-form';
 import { useSnackbar } from '@/toast/use-snackbar';
 
 const SCHEMA = object({ displayName: createNameRule() });
@@ -17,21 +17,31 @@ export function RenameSheet({ link, onClose }) {
   const { t } = useTranslation();
   const { showMessage } = useSnackbar();
   const updateLink = useUpdateLink(link.id);
-  const form = useValidatedForm(SCHEMA, { displayName: link.displayName });
+  const { form, closeSheet } = useSheetForm({
+    draftKey: `rename:${link.id}`,
+    schema: SCHEMA,
+    defaultValues: { displayName: link.displayName },
+    onClose,
+  });
 
   const { submit, isPending, error } = useFormSubmission(form, async (changes) => {
     const { displayName } = await updateLink.mutateAsync(changes);
 
-    onClose();
+    closeSheet();
     showMessage(t('clients.rename.done', { name: displayName }));
   });
 
   return (
     <FormSheet
-      footer={<Button isLoading={isPending} label={t('common.save')} onPress={submit} />}
+      footer={
+        <>
+          <ErrorNotice error={error} onRetry={submit} />
+          <Button isLoading={isPending} label={t('common.save')} onPress={submit} />
+        </>
+      }
       isDirty={form.formState.isDirty}
       title={t('clients.rename.title')}
-      onClose={onClose}
+      onClose={closeSheet}
     >
       <TextField
         autoCapitalize="words"
@@ -44,7 +54,6 @@ export function RenameSheet({ link, onClose }) {
         name="displayName"
         onSubmitEditing={submit}
       />
-      <ErrorNotice error={error} />
     </FormSheet>
   );
 }

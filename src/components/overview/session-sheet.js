@@ -10,10 +10,10 @@ import { DateTimeField } from '@/forms/date-time-field';
 import { FormSheet } from '@/forms/form-sheet';
 import { SegmentedField } from '@/forms/segmented-field';
 import { useFormSubmission } from '@/forms/use-form-submission';
-import { useValidatedForm } from '@/forms/use-validated-form';
+import { useSheetForm } from '@/forms/use-sheet-form';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useSnackbar } from '@/toast/use-snackbar';
-import { getTimeZoneCity, getToday } from '@/utils/dates';
+import { getTimeZoneCity } from '@/utils/dates';
 import { getFirstName } from '@/utils/text';
 
 import {
@@ -32,17 +32,21 @@ const SCOPES = ['occurrence', 'series'];
 export function SessionSheet({ link, onClose }) {
   const { t } = useTranslation();
   const { showMessage } = useSnackbar();
-  const { timeZone, formatDateTime } = useDateFormatter();
+  const { timeZone, today, formatDateTime } = useDateFormatter();
   const updateLink = useUpdateLink(link.id);
   const [initialValues] = useState(() => toSessionValues(link, timeZone));
-  const form = useValidatedForm(createSessionSchema(timeZone), initialValues);
+  const { form, closeSheet } = useSheetForm({
+    draftKey: `next-session:${link.id}`,
+    schema: createSessionSchema(timeZone),
+    defaultValues: initialValues,
+    onClose,
+  });
   const values = useWatch({ control: form.control });
-  const today = getToday(timeZone);
 
   function handleSaved({ displayName, nextSessionAt }) {
     const name = getFirstName(displayName);
 
-    onClose();
+    closeSheet();
     showMessage(
       nextSessionAt
         ? t('overview.session.saved', { name, dateTime: formatDateTime(nextSessionAt) })
@@ -58,13 +62,13 @@ export function SessionSheet({ link, onClose }) {
     <FormSheet
       footer={
         <>
-          <ErrorNotice error={error} />
+          <ErrorNotice error={error} onRetry={submit} />
           <Button isLoading={isPending} label={t('common.save')} onPress={submit} />
         </>
       }
       isDirty={form.formState.isDirty}
       title={t('overview.session.title')}
-      onClose={onClose}
+      onClose={closeSheet}
     >
       <DateTimeField
         control={form.control}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,25 +7,21 @@ import { DetailHeader } from '@/components/detail-header';
 import { ErrorNotice } from '@/components/error-notice';
 import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
-import { useDiscardGuard } from '@/forms/use-discard-guard';
 import { useFormSubmission } from '@/forms/use-form-submission';
-import { useFormDraft } from '@/sync/use-form-draft';
+import { useLeaveScreen } from '@/navigation/use-leave-screen';
 import { SPACING } from '@/theme/tokens';
 import { useSnackbar } from '@/toast/use-snackbar';
 
-/** A screen that saves the values of `form` as fields of the practitioner, then closes. */
-export function PractitionerFormScreen({ title, form, draftKey, savedMessage, children }) {
+/** A screen that saves the values of `draftForm`, a result of `useDraftForm`, as fields of the practitioner, then closes. */
+export function PractitionerFormScreen({ title, draftForm: { form, finishEditing }, savedMessage, children }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useLeaveScreen();
   const { showMessage } = useSnackbar();
   const updatePractitioner = useUpdatePractitioner();
-  const { clearDraft } = useFormDraft(draftKey, form);
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty, clearDraft);
   const { submit, isPending, error } = useFormSubmission(form, async (values) => {
     await updatePractitioner.mutateAsync(values);
-    clearDraft();
-    allowLeaving();
-    navigation.goBack();
+    finishEditing();
+    closeScreen();
     showMessage(savedMessage);
   });
 

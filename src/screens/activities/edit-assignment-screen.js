@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,6 +15,7 @@ import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
 import { useDraftForm } from '@/forms/use-draft-form';
 import { useSubmit } from '@/forms/use-submit';
+import { useLeaveScreen } from '@/navigation/use-leave-screen';
 import { SPACING } from '@/theme/tokens';
 import { useSnackbar } from '@/toast/use-snackbar';
 import { getFirstName } from '@/utils/text';
@@ -37,9 +37,9 @@ export function EditAssignmentScreen({ route }) {
 
 function EditAssignmentForm({ assignment, client }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useLeaveScreen();
   const { showMessage } = useSnackbar();
-  const { id, title, category, recurrence, intervalWeeks, timeOfDay, startDate, endDate, note } = assignment;
+  const { id, title, recurrence, intervalWeeks, timeOfDay, startDate, endDate, note } = assignment;
   const { form, finishEditing } = useDraftForm(`assignment:${id}`, createEditSchema([client]), {
     recurrence,
     intervalWeeks,
@@ -53,7 +53,7 @@ function EditAssignmentForm({ assignment, client }) {
   function handleSaved() {
     showMessage(t('activities.results.updated', { title, name: getFirstName(client.displayName) }));
     finishEditing();
-    navigation.goBack();
+    closeScreen();
   }
 
   const submitForm = useSubmit(form, (values) =>
@@ -76,9 +76,8 @@ function EditAssignmentForm({ assignment, client }) {
     >
       <ScrollBody contentStyle={styles.content}>
         <TemplateHeading
-          category={category}
           subtitle={t('activities.form.recipients', { count: 1, names: client.displayName })}
-          title={title}
+          template={assignment}
         />
         <ScheduleFields clients={[client]} control={form.control} />
       </ScrollBody>

@@ -15,28 +15,25 @@ import { Text } from '@/components/text';
 import { EmailField } from '@/forms/email-field';
 import { createEmailRule, createNameRule } from '@/forms/rules';
 import { TextField } from '@/forms/text-field';
-import { useDiscardGuard } from '@/forms/use-discard-guard';
+import { useDraftForm } from '@/forms/use-draft-form';
 import { useFormSubmission } from '@/forms/use-form-submission';
-import { useValidatedForm } from '@/forms/use-validated-form';
 import { ROUTES } from '@/navigation/routes';
-import { useFormDraft } from '@/sync/use-form-draft';
+import { useLeaveScreen } from '@/navigation/use-leave-screen';
 import { SPACING } from '@/theme/tokens';
 
 const SCHEMA = object({ inviteeName: createNameRule(), inviteeEmail: createEmailRule() });
 
 export function InviteClientScreen({ navigation }) {
   const { t } = useTranslation();
+  const { replaceScreen } = useLeaveScreen();
   const createInvitation = useCreateInvitation();
-  const form = useValidatedForm(SCHEMA, { inviteeName: '', inviteeEmail: '' });
-  const { clearDraft } = useFormDraft('invite-client', form);
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty, clearDraft);
+  const { form, finishEditing } = useDraftForm('invite-client', SCHEMA, { inviteeName: '', inviteeEmail: '' });
 
   async function sendInvitation(invitee) {
     const invitation = await createInvitation.mutateAsync(invitee);
 
-    clearDraft();
-    allowLeaving();
-    navigation.replace(ROUTES.INVITATION_CODE, { invitation });
+    finishEditing();
+    replaceScreen(ROUTES.INVITATION_CODE, { invitation });
   }
 
   const { submit, isPending, error } = useFormSubmission(form, sendInvitation, { already_linked: 'inviteeEmail' });
@@ -44,7 +41,12 @@ export function InviteClientScreen({ navigation }) {
   return (
     <Screen
       background="surface"
-      footer={<Button isLoading={isPending} label={t('invitations.invite.submit')} onPress={submit} />}
+      footer={
+        <>
+          <ErrorNotice error={error} onRetry={submit} />
+          <Button isLoading={isPending} label={t('invitations.invite.submit')} onPress={submit} />
+        </>
+      }
       header={<DetailHeader title={t('invitations.invite.title')} />}
     >
       <ScrollBody contentStyle={styles.content}>
@@ -70,8 +72,8 @@ export function InviteClientScreen({ navigation }) {
           name="inviteeEmail"
           onSubmitEditing={submit}
         />
-        <ErrorNotice error={error} onRetry={submit} />
-        <SectionTitle title={t('invitations.invite.alternatives')} />
+
+        <SectionTitle style={styles.sectionTitle} title={t('invitations.invite.alternatives')} />
         <RowGroup>
           <ListRow
             hasChevron
@@ -93,4 +95,5 @@ export function InviteClientScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg },
+  sectionTitle: { marginBottom: -SPACING.sm, paddingHorizontal: 0, paddingTop: SPACING.md },
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +20,7 @@ import {
   createBlankValues,
   templateSchema,
 } from '@/library/template-form';
+import { useLeaveScreen } from '@/navigation/use-leave-screen';
 import { useSnackbar } from '@/toast/use-snackbar';
 
 export function TemplateEditorScreen({ route }) {
@@ -59,7 +59,7 @@ export function TemplateEditorScreen({ route }) {
 
 function TemplateEditor({ title, draftKey, initialValues, templateId }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useLeaveScreen();
   const { showMessage } = useSnackbar();
   const { form, finishEditing } = useDraftForm(draftKey, templateSchema, initialValues);
   const { mutate: saveTemplate, error, isPending, isSuccess } = useSaveTemplate(templateId);
@@ -68,7 +68,7 @@ function TemplateEditor({ title, draftKey, initialValues, templateId }) {
 
   function closeEditor() {
     finishEditing();
-    navigation.goBack();
+    closeScreen();
   }
 
   function handleSaved(savedTemplate) {

@@ -13,13 +13,15 @@ import { createNewPasswordRule, createPasswordRule, PASSWORD_MIN_LENGTH } from '
 import { useDiscardGuard } from '@/forms/use-discard-guard';
 import { useFormSubmission } from '@/forms/use-form-submission';
 import { useValidatedForm } from '@/forms/use-validated-form';
+import { useLeaveScreen } from '@/navigation/use-leave-screen';
 import { useUpdatePasswordVerifier } from '@/security/use-update-password-verifier';
 import { useSnackbar } from '@/toast/use-snackbar';
 
 const FIELD_NAMES_BY_ERROR_CODE = { invalid_credentials: 'currentPassword', password_too_common: 'newPassword' };
 
-export function ChangePasswordScreen({ navigation }) {
+export function ChangePasswordScreen() {
   const { t } = useTranslation();
+  const { closeScreen } = useLeaveScreen();
   const apiClient = useApiClient();
   const { showMessage } = useSnackbar();
   const updatePasswordVerifier = useUpdatePasswordVerifier();
@@ -33,7 +35,7 @@ export function ChangePasswordScreen({ navigation }) {
     await changePassword(apiClient, await reauthenticate(apiClient, currentPassword), newPassword);
     await updatePasswordVerifier(newPassword);
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
     showMessage(t('security.password.saved'));
   }
 

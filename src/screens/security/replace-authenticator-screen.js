@@ -7,10 +7,12 @@ import { AuthStep } from '@/components/auth/auth-step';
 import { AuthenticatorEnrollment } from '@/components/auth/authenticator-enrollment';
 import { DetailHeader } from '@/components/detail-header';
 import { ReauthenticationStep } from '@/components/security/reauthentication-step';
+import { useLeaveScreen } from '@/navigation/use-leave-screen';
 import { useSnackbar } from '@/toast/use-snackbar';
 
-export function ReplaceAuthenticatorScreen({ navigation }) {
+export function ReplaceAuthenticatorScreen() {
   const { t } = useTranslation();
+  const { closeScreen } = useLeaveScreen();
   const apiClient = useApiClient();
   const { showMessage } = useSnackbar();
   const [enrollment, setEnrollment] = useState(null);
@@ -22,7 +24,7 @@ export function ReplaceAuthenticatorScreen({ navigation }) {
 
   async function confirmCode(code) {
     await confirmAuthenticator(apiClient, { challengeToken: enrollment.challengeToken, code });
-    navigation.goBack();
+    closeScreen();
     showMessage(t('security.authenticator.replaced'));
   }
 

@@ -7,19 +7,20 @@ import { PractitionerFormScreen } from '@/components/settings/practitioner-form-
 import { Text } from '@/components/text';
 import { createTextRule } from '@/forms/rules';
 import { TextField } from '@/forms/text-field';
-import { useValidatedForm } from '@/forms/use-validated-form';
+import { useDraftForm } from '@/forms/use-draft-form';
 
 const NOTE_LIMIT = 500;
 
 export function AvailabilityNoteScreen() {
   const { t } = useTranslation();
   const availabilityNote = usePractitioner().data.availabilityNote ?? '';
-  const form = useValidatedForm(object({ availabilityNote: createTextRule(NOTE_LIMIT) }), { availabilityNote });
+  const draftForm = useDraftForm('availability-note', object({ availabilityNote: createTextRule(NOTE_LIMIT) }), {
+    availabilityNote,
+  });
 
   return (
     <PractitionerFormScreen
-      draftKey="availability-note"
-      form={form}
+      draftForm={draftForm}
       savedMessage={t('settings.availability.saved')}
       title={t('settings.availability.title')}
     >
@@ -27,7 +28,7 @@ export function AvailabilityNoteScreen() {
       <TextField
         multiline
         characterLimit={NOTE_LIMIT}
-        control={form.control}
+        control={draftForm.form.control}
         label={t('settings.availability.label')}
         name="availabilityNote"
         placeholder={t('settings.availability.placeholder')}

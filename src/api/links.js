@@ -6,6 +6,8 @@ import { patchQuery } from '@/sync/patch-query';
 
 /** @typedef {import('./schema').paths['/links/{link_id}']['get']['responses'][200]['content']['application/json']} ClientLink */
 
+const getArchiveMutationKey = (linkId) => ['archive-link', linkId];
+
 export function getLinkQueryOptions(apiClient, linkId) {
   return {
     queryKey: queryKeys.link(linkId),
@@ -42,6 +44,7 @@ export function useArchiveLink(linkId, { onArchived }) {
   const queryClient = useQueryClient();
 
   return useMutation({
+    mutationKey: getArchiveMutationKey(linkId),
     mutationFn: async () => (await apiClient.patch(`/links/${linkId}`, { status: 'archived' })).data,
     onSuccess: (link) => {
       onArchived();
@@ -49,6 +52,14 @@ export function useArchiveLink(linkId, { onArchived }) {
       removeClientFromLists(queryClient, linkId);
     },
   });
+}
+
+/** Whether this device is archiving the link, or has archived it and still shows its screens. */
+export function isArchivedOnThisDevice(queryClient, linkId) {
+  return (
+    queryClient.isMutating({ mutationKey: getArchiveMutationKey(linkId) }) > 0 ||
+    queryClient.getQueryData(queryKeys.link(linkId))?.status === 'archived'
+  );
 }
 
 /** Invalidates every list that names clients. */

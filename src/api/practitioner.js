@@ -20,10 +20,17 @@ export function useUpdatePractitioner() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async (changes) => (await apiClient.patch('/me', changes)).data,
-    onSuccess: async (practitioner) => {
+    // Each reply holds the whole profile, so concurrent requests could undo each other's change in the cache.
+    scope: { id: 'practitioner' },
+    onSuccess: async (practitioner, changes) => {
       // A fetch that started before the change would overwrite it.
       await queryClient.cancelQueries({ queryKey: queryKeys.practitioner });
       queryClient.setQueryData(queryKeys.practitioner, practitioner);
+      // The time zone decides which sessions are today's and which have passed.
+      if ('timeZone' in changes) {
+        queryClient.invalidateQueries({ queryKey: queryKeys.clients });
+        queryClient.invalidateQueries({ queryKey: queryKeys.allLinkScopes });
+      }
     },
   });
 }

@@ -9,6 +9,7 @@ export const queryKeys = {
   templates: ['templates'],
   notifications: ['notifications'],
   pushStatus: ['push-status'],
+  allLinkScopes: ['links'],
   linkScope: (linkId) => ['links', linkId],
   link: (linkId) => ['links', linkId, 'detail'],
   overviews: (linkId) => ['links', linkId, 'overview'],

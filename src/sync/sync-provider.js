@@ -9,10 +9,11 @@ import { createOutbox } from '@/sync/outbox';
 import { createSocketConnection } from '@/sync/socket-connection';
 import { startSync } from '@/sync/start-sync';
 import { SyncContext } from '@/sync/sync-context';
+import { useDateChangeRefetch } from '@/sync/use-date-change-refetch';
 import { useOfflinePrefetch } from '@/sync/use-offline-prefetch';
 import { useReportFailedItem } from '@/sync/use-report-failed-item';
 
-/** Runs the socket, the outbox and the offline prefetch for one auth session. */
+/** Runs the socket, the outbox, the offline prefetch and the refetch at midnight for one auth session. */
 export function SyncProvider({ children }) {
   const { transport } = useServices();
   const { accountId, getAccessToken, refreshAccessToken } = useAuth();
@@ -31,6 +32,7 @@ export function SyncProvider({ children }) {
     [accountId, apiClient, connection, queryClient, store],
   );
   useOfflinePrefetch();
+  useDateChangeRefetch();
 
   return <SyncContext value={sync}>{children}</SyncContext>;
 }

@@ -7,19 +7,18 @@ import { getLinkQueryOptions } from '@/api/links';
 import { getOverviewQueryOptions } from '@/api/overview';
 import { getTemplatesQueryOptions } from '@/api/templates';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
-import { getToday } from '@/utils/dates';
 
 /** Keeps what today's sessions need in the cache, so that it can be read without a connection. */
 export function useOfflinePrefetch() {
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
-  const { getDate, timeZone } = useDateFormatter();
+  const { getDate, today } = useDateFormatter();
   // `dataUpdatedAt` changes with each fetch of the list, and not with a patch from a socket event.
   const { data: todayLinkIds, dataUpdatedAt } = useQuery({
     ...getClientsQueryOptions(apiClient),
     select: (clients) =>
       clients
-        .filter(({ nextSessionAt }) => nextSessionAt && getDate(nextSessionAt) === getToday(timeZone))
+        .filter(({ nextSessionAt }) => nextSessionAt && getDate(nextSessionAt) === today)
         .map(({ linkId }) => linkId),
   });
 

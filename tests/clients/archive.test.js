@@ -1,7 +1,9 @@
 import { QueryClient } from '@tanstack/react-query';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createDeferredReply } from '../support/deferred-reply';
 import { createClientEnvironment, LINK_PATH, openClient, openOverview, pressButton } from './client-environment';
+import { buildLink, LINK_ID } from './client-fixtures';
 
 async function openArchiveDialog(link) {
   const environment = createClientEnvironment({ link });
@@ -35,6 +37,20 @@ test('archiving returns to a list without the client', async () => {
 
   expect(await screen.findByText('Maya Okafor was archived')).toBeOnTheScreen();
   expect(await screen.findByText('No clients yet')).toBeOnTheScreen();
+});
+
+test('archiving does not request the archived link, which the access log would list as refused', async () => {
+  const { api, socketServer } = await openArchiveDialog();
+  const { handler, sendReply } = createDeferredReply();
+  api.onPatch(LINK_PATH).reply(handler);
+  await pressButton('Archive');
+  api.resetHistory();
+
+  await act(async () => socketServer.emit('link:changed', { linkId: LINK_ID }));
+  await sendReply(200, buildLink({ status: 'archived' }));
+
+  await screen.findByText('Maya Okafor was archived');
+  expect(api.history.get.filter(({ url }) => url.startsWith(LINK_PATH))).toEqual([]);
 });
 
 test('archiving removes the client’s data from the cache', async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { fillField, findSignInScreen, pressButton } from '../auth/auth-support';
+import { createDeferredReply } from '../support/deferred-reply';
 import { renderApp } from '../support/render-app';
 import { createTestEnvironment, PRACTITIONER } from '../support/test-environment';
 
@@ -37,6 +38,19 @@ test('a switch that fails to save reverts and says why', async () => {
 
   await screen.findByText('This needs a connection. Check yours and try again.');
   expect(await screen.findByRole('switch', { name: 'Messaging', checked: true })).toBeOnTheScreen();
+});
+
+test('a second switch is saved only after the reply to the first', async () => {
+  const { api } = await openSettings();
+  const { handler, sendReply } = createDeferredReply();
+  api.onPatch('/me').reply(handler);
+
+  await userEvent.press(screen.getByRole('switch', { name: 'Messaging' }));
+  await userEvent.press(screen.getByRole('switch', { name: 'Alert me about messages' }));
+  expect(getPatchBodies(api)).toEqual([{ messagingEnabled: false }]);
+
+  await sendReply(200, { ...PRACTITIONER, messagingEnabled: false });
+  await waitFor(() => expect(getPatchBodies(api)).toEqual([{ messagingEnabled: false }, { notifyOnMessage: false }]));
 });
 
 test('choosing an auto-lock delay saves it', async () => {
@@ -78,6 +92,36 @@ test('an edited profile shows in Settings', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Elena Hart-Reyes')).toBeOnTheScreen();
+});
+
+test('a changed time zone reloads the client list', async () => {
+  const { api } = await openSettings();
+  await pressButton(/Elena Hart/);
+  await pressButton(/^Time zone/);
+  await fireEvent.press(await screen.findByRole('radio', { name: /^Honolulu/ }));
+  api.resetHistory();
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(api.history.get.map(({ url }) => url)).toContain('/clients'));
+});
+
+test('a save that ends after its form was discarded does not close the next screen', async () => {
+  const { api } = await openSettings();
+  const { handler, sendReply } = createDeferredReply();
+  api.onPatch('/me').reply(handler);
+  await pressButton(/Elena Hart/);
+  await fillField('Your name', 'Elena Hart-Reyes');
+  await pressButton('Save');
+  await pressButton('Back');
+  await pressButton('Discard');
+  await pressButton(/Availability note/);
+
+  await sendReply(200, PRACTITIONER);
+
+  await screen.findByText('Profile saved');
+  expect(screen.getByLabelText('Your note (optional)')).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', { name: 'Settings' })).toBeNull();
 });
 
 test('leaving a changed form asks first', async () => {

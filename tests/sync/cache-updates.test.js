@@ -80,6 +80,18 @@ test('a thread invalidated by a reconnect stays invalidated after a new message'
   expect(isInvalidated(queryClient, THREAD_KEY)).toBe(true);
 });
 
+test.each([
+  ['notifications', queryKeys.notifications],
+  ['overview', queryKeys.overview(LINK_ID)],
+])('a link change on another device invalidates the %s', async (_name, queryKey) => {
+  const { queryClient, socketServer } = await startSyncHarness();
+  queryClient.setQueryData(queryKey, {});
+
+  socketServer.emit('link:changed', { linkId: LINK_ID });
+
+  expect(isInvalidated(queryClient, queryKey)).toBe(true);
+});
+
 test("a completion invalidates that client's entries and no other's", async () => {
   const { queryClient, socketServer } = await startSyncHarness();
   queryClient.setQueryData(queryKeys.responses(LINK_ID), {});

@@ -10,7 +10,6 @@ import { useReauthentication } from '@/security/use-reauthentication';
 import { useServices } from '@/services/services-context';
 import { selectIsLocked } from '@/store/lock-slice';
 import { useSnackbar } from '@/toast/use-snackbar';
-import { getToday } from '@/utils/dates';
 
 const IDLE_STATE = { status: 'idle' };
 const ERROR_CODES_BY_STATUS = { 403: 'reauthentication_required', 404: 'not_found', 429: 'rate_limited' };
@@ -32,7 +31,7 @@ export function useRecordExport(link, { onEnd }) {
   const { refreshAccessToken } = useAuth();
   const { requestReauthenticationToken } = useReauthentication();
   const { showMessage } = useSnackbar();
-  const { timeZone } = useDateFormatter();
+  const { today } = useDateFormatter();
   const isLocked = useSelector(selectIsLocked);
   const [state, setState] = useState(IDLE_STATE);
   const abortControllerRef = useRef(null);
@@ -60,7 +59,7 @@ export function useRecordExport(link, { onEnd }) {
     return share.shareDownload({
       url: `${transport.apiUrl}/links/${link.id}/export`,
       headers: { Authorization: `Bearer ${accessToken}`, ...createReauthenticationHeaders(reauthenticationToken) },
-      fileName: t('clients.export.fileName', { name: link.displayName, date: getToday(timeZone) }),
+      fileName: t('clients.export.fileName', { name: link.displayName, date: today }),
       mimeType: 'application/zip',
       signal,
       onProgress: (loadedBytes) =>

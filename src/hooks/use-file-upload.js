@@ -1,11 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useApiClient } from '@/api/api-client-context';
 import { ApiError } from '@/api/api-error';
 import { postFile } from '@/api/files';
 import { queryKeys } from '@/api/query-keys';
 import { useServices } from '@/services/services-context';
+import { useSnackbar } from '@/toast/use-snackbar';
 import { MAX_FILE_SIZE_BYTES } from '@/utils/files';
 
 /**
@@ -13,14 +15,23 @@ import { MAX_FILE_SIZE_BYTES } from '@/utils/files';
  * function name of the file picker and resolves to the shared file, or to null after a cancellation or an `error`.
  */
 export function useFileUpload(linkId) {
+  const { t } = useTranslation();
   const { filePicker } = useServices();
+  const { showMessage } = useSnackbar();
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
   const [upload, setUpload] = useState(null);
   const [error, setError] = useState(null);
   const abortControllerRef = useRef(null);
 
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
+  const interruptUpload = useEffectEvent(() => {
+    if (upload) {
+      abortControllerRef.current.abort();
+      showMessage(t('files.interrupted', { name: upload.name }));
+    }
+  });
+
+  useEffect(() => () => interruptUpload(), []);
 
   async function sendFile(pickedFile) {
     const { name, sizeBytes } = pickedFile;
@@ -47,7 +58,7 @@ export function useFileUpload(linkId) {
       pickedFile = await filePicker[source]();
       const sharedFile = pickedFile && (await sendFile(pickedFile));
 
-      await queryClient.invalidateQueries({ queryKey: queryKeys.files(linkId) });
+      queryClient.invalidateQueries({ queryKey: queryKeys.files(linkId) });
 
       return sharedFile;
     } catch (uploadError) {

@@ -11,10 +11,17 @@ const draftsSlice = createSlice({
     draftCleared(state, { payload: draftKey }) {
       delete state[draftKey];
     },
+    fileDeleted(state, { payload: fileId }) {
+      for (const draft of Object.values(state)) {
+        if (draft.attachment?.id === fileId) {
+          draft.attachment = null;
+        }
+      }
+    },
   },
 });
 
-export const { draftCleared, draftUpdated } = draftsSlice.actions;
+export const { draftCleared, draftUpdated, fileDeleted } = draftsSlice.actions;
 export const draftsReducer = draftsSlice.reducer;
 
 export const selectDraft = (state, draftKey) => state.drafts[draftKey];

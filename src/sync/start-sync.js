@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
+import { fileDeleted } from '@/store/drafts-slice';
 import { createCacheUpdates } from '@/sync/cache-updates';
 import { createOutboxProcessor } from '@/sync/outbox-processor';
 import { createOutboxSenders } from '@/sync/outbox-senders';
@@ -44,6 +45,7 @@ export function startSync({ accountId, apiClient, connection, queryClient, store
     connection.subscribe('message:read', cacheUpdates.handleReadReceipt),
     connection.subscribe('notification:new', cacheUpdates.handleNewNotification),
     connection.subscribe('file:changed', cacheUpdates.handleFileChange),
+    connection.subscribe('file:changed', ({ fileId, isDeleted }) => isDeleted && store.dispatch(fileDeleted(fileId))),
     connection.subscribe('link:changed', cacheUpdates.handleLinkChange),
     onlineManager.subscribe(updateConnection),
     // The system closes a background app's socket, and a returning user should not wait for the backoff.

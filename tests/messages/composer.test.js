@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createDeferredReply } from '../support/deferred-reply';
 import { LINK_ID } from './message-fixtures';
 import {
   createMessagingEnvironment,
@@ -76,6 +77,29 @@ test('removing an attachment offline says that the file is still shared', async 
   await pressButton('Remove Plan.pdf');
 
   expect(await screen.findByText('Plan.pdf is still shared. You can delete it under Files.')).toBeOnTheScreen();
+});
+
+test('a file that is deleted elsewhere leaves the draft', async () => {
+  const { socketServer } = await openWithAttachment();
+
+  await act(async () => socketServer.emit('file:changed', { linkId: LINK_ID, fileId: FILE.id, isDeleted: true }));
+
+  expect(screen.queryByText('Plan.pdf')).toBeNull();
+});
+
+test('leaving the client during an upload says that the file was not shared', async () => {
+  const environment = createMessagingEnvironment();
+  environment.api.onPost(`/links/${LINK_ID}/files`).reply(createDeferredReply().handler);
+  environment.services.filePicker.enqueueFile({ name: FILE.name });
+  await openMessages(environment);
+  await pressButton('Attach a file');
+  await pressButton(/Choose a PDF/);
+  await screen.findByText('Uploading Plan.pdf');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText(/^Plan.pdf wasn’t shared/)).toBeOnTheScreen();
+  expect(environment.api.history.post.at(-1).signal.aborted).toBe(true);
 });
 
 test("with the practitioner's switch off, a note replaces the composer and opens Settings", async () => {

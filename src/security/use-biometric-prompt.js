@@ -1,24 +1,35 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useAppState } from '@/hooks/use-app-state';
 import { selectLockReason } from '@/store/lock-slice';
 
 /**
- * Calls `showPrompt` when the user opens the locked app. It stays silent after an idle lock, when nobody may be there,
- * and when the app merely becomes inactive, which the prompt itself causes on iOS.
+ * Calls the async `authenticate` when the user opens the locked app, and returns the function that calls it on request.
+ * It stays silent after an idle lock, when nobody may be there, and after a state change that the prompt itself can
+ * cause: `inactive` on iOS, and `background` where Android shows the prompt in an activity of its own.
  */
-export function useBiometricPrompt({ isAvailable, showPrompt }) {
+export function useBiometricPrompt({ isAvailable, authenticate }) {
   const appState = useAppState();
   const lockReason = useSelector(selectLockReason);
   const isPromptDueRef = useRef(lockReason !== 'idle');
+  const isPromptOpenRef = useRef(false);
+
+  const showPrompt = useCallback(() => {
+    isPromptDueRef.current = false;
+    isPromptOpenRef.current = true;
+    authenticate().finally(() => {
+      isPromptOpenRef.current = false;
+    });
+  }, [authenticate]);
 
   useEffect(() => {
-    if (appState === 'background') {
+    if (appState === 'background' && !isPromptOpenRef.current) {
       isPromptDueRef.current = true;
     } else if (appState === 'active' && isAvailable && isPromptDueRef.current) {
-      isPromptDueRef.current = false;
       showPrompt();
     }
   }, [appState, isAvailable, showPrompt]);
+
+  return showPrompt;
 }

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { normalizeCode } from '@/components/invitations/invitation-code';
 
+import { setAppState } from '../auth/auth-support';
 import { findButton, getRequestBodies, pressButton } from '../clients/client-environment';
 import { buildLink } from '../clients/client-fixtures';
 import { renderApp } from '../support/render-app';
@@ -83,4 +84,15 @@ test('a denied camera leaves typing and the phone’s settings', async () => {
 
   expect(await findButton('Open phone settings')).toBeOnTheScreen();
   expect(screen.getByLabelText('Invitation code')).toBeOnTheScreen();
+});
+
+test('the camera starts again on the return from the phone’s settings', async () => {
+  const { services } = await openRedeemCode();
+  await fireEvent(screen.getByTestId('qr-scanner'), 'unavailable', 'permission_denied');
+  await pressButton('Open phone settings');
+
+  await setAppState(services, 'background');
+  await setAppState(services, 'active');
+
+  expect(screen.getByTestId('qr-scanner')).toBeOnTheScreen();
 });

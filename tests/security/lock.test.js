@@ -166,6 +166,16 @@ describe('biometrics', () => {
     expect(services.biometrics.promptCount).toBe(1);
   });
 
+  test('closing a prompt that sent the app to the background does not open it again', async () => {
+    const { services } = await launchLocked();
+    const authenticate = jest.spyOn(services.biometrics, 'authenticate').mockReturnValue(new Promise(() => {}));
+    await pressButton(/^Unlock/);
+
+    await leaveAndReturn(services, 0);
+
+    expect(authenticate).toHaveBeenCalledTimes(1);
+  });
+
   test('14 days without reaching the server end the auth session', async () => {
     const { services } = await launchLocked();
     services.biometrics.isAccepted = true;

@@ -1,12 +1,14 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useIsAppActive } from '@/security/use-is-app-active';
 import { useServices } from '@/services/services-context';
+import { selectIsLocked } from '@/store/lock-slice';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
@@ -21,11 +23,26 @@ export function CodeScanner({ onScan }) {
   const styles = useStyles();
   const { QrScanner, device } = useServices();
   const isAppActive = useIsAppActive();
+  const isLocked = useSelector(selectIsLocked);
   const [unavailableReason, setUnavailableReason] = useState(null);
   const [isForeignCode, setIsForeignCode] = useState(false);
   const lastTextRef = useRef(null);
+  const hasOpenedSettingsRef = useRef(false);
 
   useAnnouncement(isForeignCode ? t('invitations.redeem.foreignCode') : null);
+
+  // Android keeps the app running while the permission is granted in the system settings.
+  useEffect(() => {
+    if (isAppActive && hasOpenedSettingsRef.current) {
+      hasOpenedSettingsRef.current = false;
+      setUnavailableReason(null);
+    }
+  }, [isAppActive]);
+
+  function openSettings() {
+    hasOpenedSettingsRef.current = true;
+    device.openSettings();
+  }
 
   function handleScan(text) {
     if (!isAppActive || text === lastTextRef.current) {
@@ -40,7 +57,7 @@ export function CodeScanner({ onScan }) {
   }
 
   if (unavailableReason) {
-    const settingsAction = { label: t('common.openSettings'), onPress: () => device.openSettings() };
+    const settingsAction = { label: t('common.openSettings'), onPress: openSettings };
 
     return (
       <Notice
@@ -56,7 +73,7 @@ export function CodeScanner({ onScan }) {
   return (
     <View style={styles.scanner}>
       <View style={styles.viewfinder}>
-        <QrScanner onScan={handleScan} onUnavailable={setUnavailableReason} />
+        {isLocked ? null : <QrScanner onScan={handleScan} onUnavailable={setUnavailableReason} />}
         <View style={styles.target} />
       </View>
       <Text isCentered color={isForeignCode ? 'danger' : 'secondaryText'} variant="note">

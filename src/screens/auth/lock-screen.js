@@ -27,7 +27,10 @@ export function LockScreen() {
 
   useAnnouncement(t('lock.title'));
   useBlockHiddenInput();
-  useBiometricPrompt({ isAvailable: !!biometricType && !isPasswordChosen, showPrompt: unlockWithBiometrics });
+  const showBiometricPrompt = useBiometricPrompt({
+    isAvailable: !!biometricType && !isPasswordChosen,
+    authenticate: unlockWithBiometrics,
+  });
 
   return (
     <Screen background="header" hasOfflineBanner={false}>
@@ -47,7 +50,7 @@ export function LockScreen() {
             icon={biometricType === 'faceId' ? 'face-recognition' : 'fingerprint'}
             label={t(`lock.unlockWith.${biometricType}`)}
             variant={showsPasswordForm ? 'inverseText' : 'inverse'}
-            onPress={unlockWithBiometrics}
+            onPress={showBiometricPrompt}
           />
         ) : null}
         {biometricType && !showsPasswordForm ? (

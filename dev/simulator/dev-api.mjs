@@ -1,8 +1,8 @@
 import { createHttpClient } from './http-client.mjs';
 
 /** The routes that only the dev server has (server/dev/routes.py). */
-export function createDevApi(apiUrl) {
-  const http = createHttpClient(`${apiUrl}/dev`);
+export function createDevApi(apiUrl, headers) {
+  const http = createHttpClient(`${apiUrl}/dev`, headers);
   const getEmailedCodes = (email) => http.get('/emailed-codes', { params: { email } });
 
   return {

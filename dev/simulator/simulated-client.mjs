@@ -34,6 +34,7 @@ export function createSimulatedClient({ apiUrl, accessToken, headers }) {
     const channelId = (await getLink()).chatChannelId;
     const socket = io(new URL(apiUrl).origin, {
       auth: { token: accessToken },
+      extraHeaders: headers,
       forceNew: true,
       transports: ['websocket'],
     });

@@ -5,7 +5,7 @@ import { createHttpClient } from '../../dev/simulator/http-client.mjs';
 import { createSimulatedClient } from '../../dev/simulator/simulated-client.mjs';
 import logins from '../../server/dev/logins.json';
 import { serverUrl } from './settings';
-import { getBackdatingHeaders, TIME_ZONE } from './time';
+import { getBackdatingHeaders, getTimeHeaders, TIME_ZONE } from './time';
 
 export const PASSWORD = logins.password;
 export const devApi = createDevApi(serverUrl);
@@ -14,13 +14,18 @@ export function createUniqueEmail() {
   return `test-${randomUUID().slice(0, 8)}@example.com`;
 }
 
-/** The returned account has `createMethods`' methods, and `daysAgo(n)` gives the same methods acting n days ago. */
+/** The returned account has `createMethods`' methods. `daysAgo(n)` and `at(moment)` give the same, acting in the past. */
 async function createAccount(specification, createMethods) {
   const account = { email: createUniqueEmail(), timeZone: TIME_ZONE, ...specification };
   const { accountId, accessToken } = await devApi.createAccount(account);
-  const daysAgo = (dayCount) =>
-    createMethods({ apiUrl: serverUrl, accessToken, headers: getBackdatingHeaders(dayCount) });
-  return { ...account, id: accountId, daysAgo, ...daysAgo(0) };
+  const withHeaders = (headers) => createMethods({ apiUrl: serverUrl, accessToken, headers });
+  return {
+    ...account,
+    ...withHeaders({}),
+    id: accountId,
+    daysAgo: (dayCount) => withHeaders(getBackdatingHeaders(dayCount)),
+    at: (time) => withHeaders(getTimeHeaders(time)),
+  };
 }
 
 export function createClient(specification) {

@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { createDevApi } from '../../dev/simulator/dev-api.mjs';
 import { devApi, PASSWORD } from './accounts';
+import { serverUrl } from './settings';
 
 const fillField = (page, name, value) => page.getByRole('textbox', { name, exact: true }).fill(value);
 const tapButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
@@ -8,8 +10,8 @@ const tapButton = (page, name) => page.getByRole('button', { name, exact: true }
 // Both steps of a flow can hold a field of the same name, so each step first waits for its own heading.
 const waitForHeading = (page, name) => expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 
-export async function getAuthenticatorCode(email) {
-  const [{ code }] = await devApi.getAuthenticatorCodes(email);
+export async function getAuthenticatorCode(email, timeHeaders) {
+  const [{ code }] = await createDevApi(serverUrl, timeHeaders).getAuthenticatorCodes(email);
   return code;
 }
 
@@ -46,9 +48,10 @@ export async function submitCredentials(page, { email, password = PASSWORD }) {
   await tapButton(page, 'Continue');
 }
 
-export async function signIn(page, credentials) {
+/** `timeHeaders` are those that the page sends, if it sends any. */
+export async function signIn(page, credentials, timeHeaders) {
   await submitCredentials(page, credentials);
   await waitForHeading(page, 'Enter your 6-digit code');
-  await fillField(page, '6-digit code', await getAuthenticatorCode(credentials.email));
+  await fillField(page, '6-digit code', await getAuthenticatorCode(credentials.email, timeHeaders));
   await waitForHeading(page, 'Clients');
 }

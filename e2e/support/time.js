@@ -14,7 +14,11 @@ export function getDate(dayOffset = 0) {
   return getMoment(dayOffset).format('YYYY-MM-DD');
 }
 
-/** The dev server handles a request with these headers as if it had arrived `dayCount` days ago. */
+/** The dev server handles a request with these headers as if it had arrived at `time`, a moment. */
+export function getTimeHeaders(time) {
+  return { 'Dev-Time': time.format() };
+}
+
 export function getBackdatingHeaders(dayCount) {
-  return dayCount === 0 ? {} : { 'Dev-Time': getMoment(-dayCount).format() };
+  return dayCount === 0 ? {} : getTimeHeaders(getMoment(-dayCount));
 }

@@ -28,13 +28,13 @@ def override_time(time: datetime) -> Iterator[None]:
 
 
 class TimeHeaderMiddleware:
-    """Handles a request at the ISO 8601 time in its `Dev-Time` header."""
+    """Handles a request, or every event of a socket, at the ISO 8601 time in its `Dev-Time` header."""
 
     def __init__(self, app: ASGIApp) -> None:
         self._app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] == "http" and (time := Headers(scope=scope).get(TIME_HEADER)):
+        if scope["type"] != "lifespan" and (time := Headers(scope=scope).get(TIME_HEADER)):
             with override_time(datetime.fromisoformat(time)):
                 await self._app(scope, receive, send)
         else:

@@ -1,14 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  createActivitiesEnvironment,
-  fillField,
-  openActivities,
-  openClientLibrary,
-  pickDateTime,
-  pressButton,
-} from './activities-support';
-import { buildAssignment, installClock } from './assignment-fixtures';
+import { fillField, pickDateTime, pressButton } from '../support/actions';
+import { installClock } from '../support/clock';
+import { createDeferredReply } from '../support/deferred-reply';
+import { createActivitiesEnvironment, openActivities, openClientLibrary } from '../support/environments/activities';
+import { buildAssignment } from '../support/fixtures/assignments';
+import { buildPage, getRequestBodies } from '../support/mock-api';
+import { setOnline } from '../support/phone';
 
 const LIST_URL = '/links/link-maya/assignments';
 const ASSIGNMENT_URL = '/assignments/assignment-1';
@@ -52,9 +50,7 @@ describe('the list', () => {
       .onGet(LIST_URL)
       .reply(({ params }) => [
         200,
-        params.cursor
-          ? { items: [olderAssignment], nextCursor: null }
-          : { items: [buildAssignment()], nextCursor: '2' },
+        params.cursor ? buildPage([olderAssignment]) : { items: [buildAssignment()], nextCursor: '2' },
       ]);
     await openActivities(environment);
 
@@ -99,12 +95,12 @@ describe('status changes', () => {
     await pressButton('Keep it');
 
     await screen.findByText('Active');
-    expect(environment.getRequestBodies('patch', ASSIGNMENT_URL)).toEqual([]);
+    expect(getRequestBodies(environment.api, 'patch', ASSIGNMENT_URL)).toEqual([]);
   });
 
   test('pausing offline says that it needs a connection', async () => {
     const environment = await openMenu();
-    await environment.setOnline(false);
+    await setOnline(environment.services, false);
 
     await pressButton(/^Pause/);
 
@@ -123,7 +119,7 @@ describe('editing', () => {
     await pressButton('Save');
 
     await screen.findByText('Daily mood check-in updated for Maya');
-    expect(environment.getRequestBodies('patch', ASSIGNMENT_URL)).toEqual([
+    expect(getRequestBodies(environment.api, 'patch', ASSIGNMENT_URL)).toEqual([
       { timeOfDay: '09:00', endDate: '2027-01-31', note: 'Mornings suit you better.' },
     ]);
   });
@@ -132,7 +128,7 @@ describe('editing', () => {
     const environment = await openMenu();
     await pressButton(/^Edit/);
     await fillField('Note (optional)', 'Mornings suit you better.');
-    await environment.setOnline(false);
+    await setOnline(environment.services, false);
 
     await pressButton('Save');
 
@@ -154,7 +150,7 @@ describe('unsent assignments', () => {
 
   test('an assignment shows as sending until the server replies', async () => {
     const environment = createActivitiesEnvironment();
-    environment.api.onPost('/assignments').reply(() => new Promise(() => {}));
+    environment.api.onPost('/assignments').reply(createDeferredReply().handler);
     await openClientLibrary(environment);
 
     await pressButton('Send Gratitude journal');
@@ -172,7 +168,7 @@ describe('unsent assignments', () => {
     const environment = await sendRefusedAssignment();
     const storedAssignment = buildAssignment({ title: 'Gratitude journal' });
     environment.api.onPost('/assignments').reply(201, storedAssignment);
-    environment.api.onGet(LIST_URL).reply(200, { items: [storedAssignment], nextCursor: null });
+    environment.api.onGet(LIST_URL).reply(200, buildPage([storedAssignment]));
 
     await pressButton('Retry');
 
@@ -192,7 +188,7 @@ describe('unsent assignments', () => {
   test('a list that failed to load still shows its error beside a queued assignment', async () => {
     const environment = createActivitiesEnvironment();
     environment.api.onGet(LIST_URL).reply(500, { code: 'internal_error' });
-    environment.api.onPost('/assignments').reply(() => new Promise(() => {}));
+    environment.api.onPost('/assignments').reply(createDeferredReply().handler);
     await openClientLibrary(environment);
 
     await pressButton('Send Gratitude journal');

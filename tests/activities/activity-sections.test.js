@@ -1,6 +1,6 @@
 import { buildActivitySections } from '@/activities/activity-sections';
 
-import { buildAssignment } from './assignment-fixtures';
+import { buildAssignment } from '../support/fixtures/assignments';
 
 function listIdsBySection(assignments, outboxItems) {
   return buildActivitySections(assignments, outboxItems).map(({ items }) => items.map(({ id }) => id));

@@ -1,18 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createActivitiesEnvironment,
-  fillField,
-  flushStorage,
-  navigateToActivities,
-  openClientLibrary,
-  openLibraryTab,
-  pickDateTime,
-  pressButton,
-  pressButtonTwice,
-  pressControl,
-} from './activities-support';
-import { installClock } from './assignment-fixtures';
+import { fillField, pickDateTime, pressButton, pressButtonTwice, pressControl } from '../support/actions';
+import { installClock } from '../support/clock';
+import { createActivitiesEnvironment, openClientLibrary, openLibraryTab } from '../support/environments/activities';
+import { getRequestBodies } from '../support/mock-api';
+import { navigateToClientTab } from '../support/navigation';
+import { flushStorage } from '../support/phone';
 
 installClock();
 
@@ -42,7 +35,7 @@ test('Save sends the schedule and returns to Activities', async () => {
   await pressButton('Save');
 
   expect(await screen.findByLabelText(/^Gratitude journal, Active, Every 3 weeks at 7:30 AM/)).toBeOnTheScreen();
-  expect(environment.getRequestBodies('post', '/assignments')).toEqual([
+  expect(getRequestBodies(environment.api, 'post', '/assignments')).toEqual([
     {
       linkId: 'link-maya',
       templateId: 'template-gratitude',
@@ -81,10 +74,15 @@ test('the summary follows the form', async () => {
   expect(screen.getByText('Once, today')).toBeOnTheScreen();
 });
 
-test('a measure defaults to every two weeks and offers no daily recurrence', async () => {
+test('a measure defaults to every two weeks', async () => {
   await openAssign(createActivitiesEnvironment(), 'PHQ-9');
 
   expect(screen.getByText('Every 2 weeks on Wednesday at 8:00 PM, starting today')).toBeOnTheScreen();
+});
+
+test('a measure offers no daily recurrence', async () => {
+  await openAssign(createActivitiesEnvironment(), 'PHQ-9');
+
   expect(screen.queryByRole('radio', { name: 'Daily' })).toBeNull();
 });
 
@@ -109,7 +107,7 @@ test('several clients each start on today in their own time zone', async () => {
   await pressButton('Save');
 
   await waitFor(() =>
-    expect(environment.getRequestBodies('post', '/assignments')).toMatchObject([
+    expect(getRequestBodies(environment.api, 'post', '/assignments')).toMatchObject([
       { linkId: 'link-maya', startDate: '2027-01-13' },
       { linkId: 'link-rene', startDate: '2027-01-14' },
     ]),
@@ -131,10 +129,10 @@ test('the note survives a relaunch', async () => {
   const environment = createActivitiesEnvironment();
   const { relaunch } = await openAssign(environment);
   await fillField('Note (optional)', 'A word is plenty.');
-  await flushStorage(environment);
+  await flushStorage(environment.services);
 
   await relaunch();
-  await navigateToActivities();
+  await navigateToClientTab('Activities');
   await pressButton('Send an activity');
   await scheduleTemplate();
 

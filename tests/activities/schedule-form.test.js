@@ -1,6 +1,7 @@
 import { buildScheduleRequest, createScheduleSchema } from '@/activities/schedule-form';
 
-import { installClock, MAYA, RENE } from './assignment-fixtures';
+import { installClock } from '../support/clock';
+import { MAYA, RENE } from '../support/fixtures/assignments';
 
 const VALUES = {
   recurrence: 'daily',

@@ -1,7 +1,8 @@
 import { describeAssignment, summarizeSchedule } from '@/activities/schedule-text';
 import { createDateFormatter } from '@/utils/date-formatter';
 
-import { buildAssignment, installClock } from './assignment-fixtures';
+import { installClock } from '../support/clock';
+import { buildAssignment } from '../support/fixtures/assignments';
 
 const TODAY = '2027-01-13';
 const formatter = createDateFormatter({ timeZone: 'America/New_York', uses24HourClock: false });

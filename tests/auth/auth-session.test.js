@@ -5,6 +5,7 @@ import { createAuthSession } from '@/auth/auth-session';
 import { loadTokens, saveTokens, toTokens } from '@/auth/auth-session-storage';
 
 import { createFakeStorage } from '../../dev/fakes/fake-storage';
+import { getRequestBodies } from '../support/mock-api';
 
 const UNAUTHORIZED_REPLY = [401, { code: 'unauthorized', message: 'access token expired' }];
 const NEW_TOKEN_REPLY = { accountId: 'account-1', accessToken: 'access-2', refreshToken: 'refresh-2' };
@@ -20,8 +21,7 @@ async function startAuthSession() {
   await saveTokens(secureStorage, initialTokens);
   const transport = { apiUrl: 'https://api.test', httpAdapter: server.adapter() };
   const authSession = createAuthSession({ transport, secureStorage }, { initialTokens, onEnd });
-  const getRefreshBodies = () =>
-    server.history.post.filter(({ url }) => url === '/auth/refresh').map(({ data }) => JSON.parse(data));
+  const getRefreshBodies = () => getRequestBodies(server, 'post', '/auth/refresh');
   return { apiClient: authSession.apiClient, authSession, getRefreshBodies, onEnd, secureStorage, server };
 }
 

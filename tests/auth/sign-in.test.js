@@ -1,17 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillField, pressButton } from '../support/actions';
+import { buildInvalidCredentialsReply, getRequestBodies } from '../support/mock-api';
+import { findClientsScreen, findSignInScreen } from '../support/queries';
 import { PASSWORD, renderApp } from '../support/render-app';
+import { signInThroughScreens, submitCredentials } from '../support/sign-in';
 import { createTestEnvironment, PRACTITIONER, TOKENS } from '../support/test-environment';
-import {
-  fillField,
-  findClientsScreen,
-  findSignInScreen,
-  getPostBodies,
-  pressButton,
-  replyInvalidCredentials,
-  signInThroughScreens,
-  submitCredentials,
-} from './auth-support';
 
 async function openSignIn() {
   const environment = createTestEnvironment();
@@ -39,12 +33,12 @@ describe('password step', () => {
     await submitCredentials(' elena@example.com ');
 
     await screen.findByText('Enter your 6-digit code');
-    expect(getPostBodies(api, '/auth/login')).toEqual([{ email: 'elena@example.com', password: PASSWORD }]);
+    expect(getRequestBodies(api, 'post', '/auth/login')).toEqual([{ email: 'elena@example.com', password: PASSWORD }]);
   });
 
   test("a wrong password shows the server's message", async () => {
     const { api } = await openSignIn();
-    api.onPost('/auth/login').reply(...replyInvalidCredentials('That email or password isn’t right.'));
+    api.onPost('/auth/login').reply(...buildInvalidCredentialsReply('That email or password isn’t right.'));
 
     await submitCredentials();
 
@@ -91,12 +85,14 @@ describe('second factor', () => {
     await fillField('6-digit code', '481 516');
 
     await findClientsScreen();
-    expect(getPostBodies(api, '/auth/mfa')).toMatchObject([{ challengeToken: 'challenge-1', code: '481516' }]);
+    expect(getRequestBodies(api, 'post', '/auth/mfa')).toMatchObject([
+      { challengeToken: 'challenge-1', code: '481516' },
+    ]);
   });
 
   test('a wrong code is explained and cleared', async () => {
     const { api } = await openSignIn();
-    api.onPost('/auth/mfa').reply(...replyInvalidCredentials('That code isn’t right.'));
+    api.onPost('/auth/mfa').reply(...buildInvalidCredentialsReply('That code isn’t right.'));
     await submitCredentials();
 
     await fillField('6-digit code', '000000');
@@ -116,7 +112,7 @@ describe('second factor', () => {
     await pressButton('Retry');
 
     await findClientsScreen();
-    expect(getPostBodies(api, '/auth/mfa').map(({ code }) => code)).toEqual(['481516', '481516']);
+    expect(getRequestBodies(api, 'post', '/auth/mfa').map(({ code }) => code)).toEqual(['481516', '481516']);
   });
 
   test('an expired challenge leads back to Sign in', async () => {
@@ -139,7 +135,7 @@ describe('second factor', () => {
     await pressButton('Continue');
 
     await findClientsScreen();
-    expect(getPostBodies(api, '/auth/mfa')).toMatchObject([{ code: 'ABCDE-FGHJK' }]);
+    expect(getRequestBodies(api, 'post', '/auth/mfa')).toMatchObject([{ code: 'ABCDE-FGHJK' }]);
   });
 
   test('a profile that fails to load offers Retry', async () => {
@@ -168,7 +164,19 @@ describe('password reset', () => {
     return environment;
   }
 
-  test('sends both codes and returns to Sign in with the email filled', async () => {
+  test('sends both codes', async () => {
+    const { api } = await openResetForm();
+    api.onPost('/auth/password/reset').reply(204);
+
+    await pressButton('Save new password');
+
+    await findSignInScreen();
+    expect(getRequestBodies(api, 'post', '/auth/password/reset')).toEqual([
+      { challengeToken: 'reset-1', code: '111222', newPassword: 'a brand new passphrase', secondFactorCode: '333444' },
+    ]);
+  });
+
+  test('returns to Sign in with the email filled', async () => {
     const { api } = await openResetForm();
     api.onPost('/auth/password/reset').reply(204);
 
@@ -176,9 +184,6 @@ describe('password reset', () => {
 
     await findSignInScreen();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('elena@example.com');
-    expect(getPostBodies(api, '/auth/password/reset')).toEqual([
-      { challengeToken: 'reset-1', code: '111222', newPassword: 'a brand new passphrase', secondFactorCode: '333444' },
-    ]);
   });
 
   test('a new code clears the old one and keeps the new password', async () => {

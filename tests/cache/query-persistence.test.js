@@ -3,13 +3,13 @@ import { startQueryPersistence } from '@/cache/query-persistence';
 
 import { createFakeStorage } from '../../dev/fakes/fake-storage';
 
-async function launch(storage = createFakeStorage()) {
+async function startCache(storage = createFakeStorage()) {
   const queryClient = createQueryClient();
   const { flush } = await startQueryPersistence(queryClient, storage);
 
   async function relaunch() {
     await flush();
-    return (await launch(storage)).queryClient;
+    return (await startCache(storage)).queryClient;
   }
 
   return { flush, queryClient, relaunch, storage };
@@ -22,10 +22,9 @@ const getQueryKeys = (queryClient) =>
     .map(({ queryKey }) => queryKey);
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 test('restores data with the time of its last update, marked stale', async () => {
-  const { queryClient, relaunch } = await launch();
+  const { queryClient, relaunch } = await startCache();
   queryClient.setQueryData(['clients'], ['Maya'], { updatedAt: 1_000 });
 
   const restoredClient = await relaunch();
@@ -38,7 +37,7 @@ test('restores data with the time of its last update, marked stale', async () =>
 });
 
 test('writes a burst of changes to one query once, and no other query', async () => {
-  const { flush, queryClient, storage } = await launch();
+  const { flush, queryClient, storage } = await startCache();
   queryClient.setQueryData(['templates'], []);
   await flush();
   const setItem = jest.spyOn(storage, 'setItem');
@@ -50,7 +49,7 @@ test('writes a burst of changes to one query once, and no other query', async ()
 });
 
 test('keeps a query with persist: false in memory', async () => {
-  const { flush, queryClient, storage } = await launch();
+  const { flush, queryClient, storage } = await startCache();
 
   await queryClient.fetchQuery({ queryKey: ['file'], queryFn: () => 'bytes', meta: { persist: false } });
   await flush();
@@ -59,7 +58,7 @@ test('keeps a query with persist: false in memory', async () => {
 });
 
 test('keeps only the first page of an infinite query', async () => {
-  const { queryClient, relaunch } = await launch();
+  const { queryClient, relaunch } = await startCache();
   queryClient.setQueryData(['notifications'], { pages: ['first', 'second'], pageParams: [null, 'cursor'] });
 
   const restoredClient = await relaunch();
@@ -68,7 +67,7 @@ test('keeps only the first page of an infinite query', async () => {
 });
 
 test('stores the part that trimForStorage selects', async () => {
-  const { queryClient, relaunch } = await launch();
+  const { queryClient, relaunch } = await startCache();
   const meta = { trimForStorage: (messages) => messages.slice(-1) };
   await queryClient.fetchQuery({ queryKey: ['messages'], queryFn: () => ['old', 'new'], meta });
 
@@ -78,7 +77,7 @@ test('stores the part that trimForStorage selects', async () => {
 });
 
 test('removing a query removes its stored copy', async () => {
-  const { flush, queryClient, storage } = await launch();
+  const { flush, queryClient, storage } = await startCache();
   queryClient.setQueryData(['links', 'link-1'], 'entry');
   await flush();
 
@@ -89,7 +88,7 @@ test('removing a query removes its stored copy', async () => {
 });
 
 test('does not store an entry above the length limit', async () => {
-  const { flush, queryClient, storage } = await launch();
+  const { flush, queryClient, storage } = await startCache();
 
   queryClient.setQueryData(['clients'], 'a'.repeat(400_000));
   await flush();
@@ -98,7 +97,7 @@ test('does not store an entry above the length limit', async () => {
 });
 
 test('evicts the oldest client data, not the top-level lists, above the total length limit', async () => {
-  const { queryClient, relaunch } = await launch();
+  const { queryClient, relaunch } = await startCache();
   queryClient.setQueryData(['clients'], 'list', { updatedAt: 1 });
   [2, 3, 4, 5].forEach((updatedAt) =>
     queryClient.setQueryData(['links', updatedAt], 'a'.repeat(390_000), { updatedAt }),
@@ -110,7 +109,7 @@ test('evicts the oldest client data, not the top-level lists, above the total le
 });
 
 test('stores at most 300 entries', async () => {
-  const { flush, queryClient, storage } = await launch();
+  const { flush, queryClient, storage } = await startCache();
 
   for (let index = 0; index < 310; index += 1) {
     queryClient.setQueryData(['links', index], 'entry');
@@ -124,7 +123,7 @@ test('drops an entry of another cache version', async () => {
   const storage = createFakeStorage();
   await storage.setItem('key', JSON.stringify({ version: 0, queryKey: ['clients'], data: [], dataUpdatedAt: 1 }));
 
-  const { queryClient } = await launch(storage);
+  const { queryClient } = await startCache(storage);
 
   expect(getQueryKeys(queryClient)).toEqual([]);
 });

@@ -1,9 +1,10 @@
 import { QueryClient } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../support/actions';
 import { createDeferredReply } from '../support/deferred-reply';
-import { createClientEnvironment, LINK_PATH, openClient, openOverview, pressButton } from './client-environment';
-import { buildLink, LINK_ID } from './client-fixtures';
+import { createClientEnvironment, openClient, openOverview } from '../support/environments/client';
+import { buildLink, LINK_ID, LINK_PATH } from '../support/fixtures/clients';
 
 async function openArchiveDialog(link) {
   const environment = createClientEnvironment({ link });
@@ -19,10 +20,6 @@ function spyOnLinkQueries() {
 
   return () => mount.mock.contexts.flatMap((queryClient) => queryClient.getQueriesData({ queryKey: ['links'] }));
 }
-
-afterEach(() => {
-  jest.restoreAllMocks();
-});
 
 test('the confirmation warns of open help requests', async () => {
   await openArchiveDialog({ openHelpRequestCount: 2 });

@@ -1,13 +1,11 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import {
-  createClientEnvironment,
-  findButton,
-  getRequestBodies,
-  LINK_PATH,
-  openOverview,
-  pressButton,
-} from './client-environment';
+import { fillField, pressButton } from '../support/actions';
+import { createClientEnvironment, openOverview } from '../support/environments/client';
+import { LINK_PATH } from '../support/fixtures/clients';
+import { getRequestBodies } from '../support/mock-api';
+import { setOnline } from '../support/phone';
+import { findButton } from '../support/queries';
 
 async function openMenu(link) {
   const environment = createClientEnvironment({ link });
@@ -20,7 +18,7 @@ test('renaming trims the name and shows it in the header', async () => {
   await openMenu();
   await pressButton('Rename');
 
-  await fireEvent.changeText(screen.getByLabelText('Name'), '  Maya O. ');
+  await fillField('Name', '  Maya O. ');
   await pressButton('Save');
 
   expect(await screen.findByRole('heading', { name: 'Maya O.' })).toBeOnTheScreen();
@@ -29,7 +27,7 @@ test('renaming trims the name and shows it in the header', async () => {
 test('a typed name survives a restart', async () => {
   const { relaunch } = await openMenu();
   await pressButton('Rename');
-  await fireEvent.changeText(screen.getByLabelText('Name'), 'Maya O.');
+  await fillField('Name', 'Maya O.');
 
   await relaunch();
   await pressButton(/^Maya Okafor/);
@@ -42,7 +40,7 @@ test('a typed name survives a restart', async () => {
 test('a discarded name does not return', async () => {
   await openMenu();
   await pressButton('Rename');
-  await fireEvent.changeText(screen.getByLabelText('Name'), 'Maya O.');
+  await fillField('Name', 'Maya O.');
   await pressButton('Close');
   await pressButton('Discard');
 
@@ -56,7 +54,7 @@ test('a blank name is refused', async () => {
   const { api } = await openMenu();
   await pressButton('Rename');
 
-  await fireEvent.changeText(screen.getByLabelText('Name'), ' ');
+  await fillField('Name', ' ');
   await pressButton('Save');
 
   expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
@@ -66,8 +64,8 @@ test('a blank name is refused', async () => {
 test('a failed rename keeps the typed name', async () => {
   const { services } = await openMenu();
   await pressButton('Rename');
-  await fireEvent.changeText(screen.getByLabelText('Name'), 'Maya O.');
-  await act(async () => services.connectivity.setOnline(false));
+  await fillField('Name', 'Maya O.');
+  await setOnline(services, false);
 
   await pressButton('Save');
 
@@ -78,7 +76,7 @@ test('a failed rename keeps the typed name', async () => {
 test('closing a changed name asks first', async () => {
   await openMenu();
   await pressButton('Rename');
-  await fireEvent.changeText(screen.getByLabelText('Name'), 'Maya O.');
+  await fillField('Name', 'Maya O.');
 
   await userEvent.press(screen.getByLabelText('Close', { includeHiddenElements: true }));
 

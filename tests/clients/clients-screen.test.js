@@ -1,26 +1,26 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { getClientChips } from '@/components/clients/client-chips';
+import { itemAdded, itemFailed } from '@/store/outbox-slice';
 
+import { fillField, pressButton } from '../support/actions';
+import { buildClient } from '../support/fixtures/clients';
+import { buildAssignmentItem } from '../support/fixtures/outbox-items';
+import { buildPage } from '../support/mock-api';
+import { findButton } from '../support/queries';
 import { renderApp } from '../support/render-app';
+import { updateStoredState } from '../support/stored-state';
 import { createTestEnvironment } from '../support/test-environment';
-import { findButton, pressButton, toPage } from './client-environment';
-import { buildClient } from './client-fixtures';
 
 const MAYA = buildClient();
 const TOMAS = buildClient({ linkId: 'link-2', chatChannelId: 'channel-2', displayName: 'Tomás Ferreira' });
 
 async function openClients(clients) {
   const environment = createTestEnvironment();
-  environment.api.onGet('/clients').reply(200, toPage(clients));
+  environment.api.onGet('/clients').reply(200, buildPage(clients));
   await renderApp(environment);
   await screen.findByLabelText('Search clients');
   return environment;
 }
-
-afterEach(() => {
-  jest.restoreAllMocks();
-});
 
 test('without clients, the screen offers an invitation', async () => {
   await renderApp(createTestEnvironment());
@@ -34,7 +34,7 @@ test('a failed load can be retried', async () => {
   environment.api.onGet('/clients').reply(500);
   await renderApp(environment);
   const retryButton = await findButton('Retry');
-  environment.api.onGet('/clients').reply(200, toPage([MAYA]));
+  environment.api.onGet('/clients').reply(200, buildPage([MAYA]));
 
   await fireEvent.press(retryButton);
 
@@ -73,14 +73,36 @@ test('a row reads as one sentence, with the most urgent state first', async () =
   );
 });
 
-test('a failed outbox item adds a "Not sent" chip', () => {
-  expect(getClientChips(MAYA, true).map((chip) => chip.label)).toEqual(['Not sent']);
+describe('the "Not sent" chip', () => {
+  async function openClientsWithOutbox(outboxActions) {
+    const environment = createTestEnvironment();
+    environment.api.onGet('/clients').reply(200, buildPage([MAYA, TOMAS]));
+    environment.api.onPost('/assignments').networkError();
+    await updateStoredState(environment.services, outboxActions);
+    await renderApp(environment);
+  }
+
+  test('marks only the client of a failed outbox item', async () => {
+    await openClientsWithOutbox([
+      itemAdded(buildAssignmentItem()),
+      itemFailed({ itemId: 'item-1', errorCode: 'template_retired' }),
+    ]);
+
+    expect(within(await findButton(/^Maya Okafor/)).getByText('Not sent')).toBeOnTheScreen();
+    expect(within(await findButton(/^Tomás Ferreira/)).queryByText('Not sent')).toBeNull();
+  });
+
+  test('is absent while an item is only queued', async () => {
+    await openClientsWithOutbox([itemAdded(buildAssignmentItem())]);
+
+    expect(await findButton(/^Maya Okafor/)).toHaveAccessibleName('Maya Okafor, No activity yet');
+  });
 });
 
 test('search ignores case and accents', async () => {
   await openClients([MAYA, TOMAS]);
 
-  await fireEvent.changeText(screen.getByLabelText('Search clients'), 'TOMAS');
+  await fillField('Search clients', 'TOMAS');
 
   expect(screen.getByText('Tomás Ferreira')).toBeOnTheScreen();
   expect(screen.queryByText('Maya Okafor')).toBeNull();
@@ -88,7 +110,7 @@ test('search ignores case and accents', async () => {
 
 test('a search without a match offers the whole list', async () => {
   await openClients([MAYA]);
-  await fireEvent.changeText(screen.getByLabelText('Search clients'), 'Zed');
+  await fillField('Search clients', 'Zed');
 
   await pressButton('Show all clients');
 

@@ -1,8 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { fillField, pressButton } from '../support/actions';
+import { MINUTE_MS } from '../support/clock';
+import { createClientEnvironment, openOverview } from '../support/environments/client';
+import { setAppState } from '../support/phone';
+import { findButton } from '../support/queries';
 import { PASSWORD } from '../support/render-app';
 import { TOKENS } from '../support/test-environment';
-import { createClientEnvironment, findButton, openOverview, pressButton } from './client-environment';
 
 async function openMenu() {
   const environment = createClientEnvironment();
@@ -13,7 +17,7 @@ async function openMenu() {
 }
 
 async function confirmPassword() {
-  await fireEvent.changeText(await screen.findByLabelText('Password'), PASSWORD);
+  await fillField('Password', PASSWORD);
   await pressButton('Continue');
 }
 
@@ -25,10 +29,6 @@ async function startPendingDownload({ services }) {
   await waitFor(() => expect(shareDownload).toHaveBeenCalled());
   return shareDownload.mock.calls[0][0];
 }
-
-afterEach(() => {
-  jest.restoreAllMocks();
-});
 
 test('the download carries a new access token and the reauthentication token', async () => {
   const { api, services } = await openMenu();
@@ -78,10 +78,10 @@ test('the lock aborts the download, so that no share sheet opens above it', asyn
   const environment = await openMenu();
   const { signal } = await startPendingDownload(environment);
   environment.services.biometrics.isAccepted = false;
-  await act(async () => environment.services.appState.setState('background'));
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 6 * 60_000);
+  await setAppState(environment.services, 'background');
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 6 * MINUTE_MS);
 
-  await act(async () => environment.services.appState.setState('active'));
+  await setAppState(environment.services, 'active');
 
   expect(signal.aborted).toBe(true);
 });

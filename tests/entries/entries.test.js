@@ -1,15 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createClientEnvironment,
-  findButton,
-  getRequestBodies,
-  LINK_PATH,
-  openOverview,
-  pressButton,
-  toPage,
-} from '../clients/client-environment';
-import { buildResponse } from '../clients/client-fixtures';
+import { pressButton, pressTab } from '../support/actions';
+import { createClientEnvironment, openOverview } from '../support/environments/client';
+import { LINK_PATH } from '../support/fixtures/clients';
+import { buildResponse } from '../support/fixtures/responses';
+import { buildPage, getRequestBodies } from '../support/mock-api';
+import { setAppState } from '../support/phone';
+import { findButton } from '../support/queries';
 
 const RESPONSE_PATH = '/responses/response-1';
 const SEEN_PATH = `${RESPONSE_PATH}/seen`;
@@ -18,11 +15,11 @@ const TEXT_PROMPT = { key: 'reflection', type: 'text', label: 'What shaped it?' 
 
 async function openEntries(responses) {
   const environment = createClientEnvironment();
-  environment.api.onGet(`${LINK_PATH}/responses`).reply(200, toPage(responses));
+  environment.api.onGet(`${LINK_PATH}/responses`).reply(200, buildPage(responses));
   environment.api.onGet(RESPONSE_PATH).reply(200, responses[0]);
   environment.api.onPost(SEEN_PATH).reply(204);
   await openOverview(environment);
-  await fireEvent.press(screen.getByRole('tab', { name: /^Entries/ }));
+  await pressTab(/^Entries/);
   return environment;
 }
 
@@ -99,14 +96,14 @@ test('an entry that is replaced in the background is marked seen only on return'
   const { api, services, socketServer } = await openEntry({ prompts: [TEXT_PROMPT] });
   const replacement = { prompts: [TEXT_PROMPT], answers: { reflection: 'Revised.' }, seenByPractitioner: false };
   api.onGet(RESPONSE_PATH).reply(200, buildResponse(replacement));
-  await act(async () => services.appState.setState('inactive'));
+  await setAppState(services, 'inactive');
   await act(async () =>
     socketServer.emit('notification:new', { kind: 'completion', refId: 'response-1', linkId: 'link-1' }),
   );
   await screen.findByText('Revised.', { includeHiddenElements: true });
   expect(getRequestBodies(api, 'post', SEEN_PATH)).toHaveLength(0);
 
-  await act(async () => services.appState.setState('active'));
+  await setAppState(services, 'active');
 
   await waitFor(() => expect(getRequestBodies(api, 'post', SEEN_PATH)).toHaveLength(1));
 });

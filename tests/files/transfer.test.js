@@ -20,9 +20,8 @@ function startUpload() {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
-test('a transfer that keeps progressing outlasts 15 s', async () => {
+test('a transfer that keeps progressing has no 15 s timeout', async () => {
   const { server, result } = startUpload();
 
   await jest.advanceTimersByTimeAsync(14_000);

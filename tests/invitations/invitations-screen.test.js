@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { findButton, pressButton } from '../clients/client-environment';
+import { pressButton } from '../support/actions';
+import { createInvitationEnvironment, mockInvitationList } from '../support/environments/invitations';
+import { buildInvitation } from '../support/fixtures/invitations';
+import { findButton } from '../support/queries';
 import { renderApp } from '../support/render-app';
-import { buildInvitation, createInvitationEnvironment, listInvitations } from './invitation-environment';
 
 const SENT = buildInvitation();
 const RECEIVED = buildInvitation({ id: 'invitation-2', fromRole: 'client', counterpartName: 'Tomás Ferreira' });
@@ -33,7 +35,7 @@ test('a declined invitation loses its buttons', async () => {
   const { api } = await openInvitations([RECEIVED]);
   await pressButton('Decline, Tomás Ferreira');
   api.onPost('/invitations/invitation-2/decline').reply(200, { ...RECEIVED, status: 'declined' });
-  listInvitations(api, [{ ...RECEIVED, status: 'declined' }]);
+  mockInvitationList(api, [{ ...RECEIVED, status: 'declined' }]);
 
   await pressButton('Decline');
 
@@ -71,7 +73,7 @@ test('the shared text names the code and the email that it works for', async () 
 test('the code screen changes when the client uses the code', async () => {
   const { api, socketServer } = await openInvitations([SENT]);
   await pressButton('Show code, Noah Kim');
-  listInvitations(api, [{ ...SENT, status: 'accepted', linkId: 'link-1' }]);
+  mockInvitationList(api, [{ ...SENT, status: 'accepted', linkId: 'link-1' }]);
 
   await act(async () => socketServer.emit('link:changed', { linkId: 'link-1' }));
 

@@ -1,16 +1,20 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { findButton, getRequestBodies, pressButton } from '../clients/client-environment';
+import { fillField, pressButton } from '../support/actions';
 import { createDeferredReply } from '../support/deferred-reply';
+import { createInvitationEnvironment, mockInvitationList } from '../support/environments/invitations';
+import { buildInvitation } from '../support/fixtures/invitations';
+import { getRequestBodies } from '../support/mock-api';
+import { flushStorage } from '../support/phone';
+import { findButton } from '../support/queries';
 import { renderApp } from '../support/render-app';
-import { buildInvitation, createInvitationEnvironment, listInvitations } from './invitation-environment';
 
 async function fillInvitation(name, email) {
   const environment = createInvitationEnvironment();
   const app = await renderApp(environment);
   await pressButton('Invite client');
-  await fireEvent.changeText(screen.getByLabelText('Client’s name'), name);
-  await fireEvent.changeText(screen.getByLabelText('Client’s email'), email);
+  await fillField('Client’s name', name);
+  await fillField('Client’s email', email);
   return { ...environment, ...app };
 }
 
@@ -53,8 +57,7 @@ test('leaving a filled form asks first', async () => {
 
 test('the draft survives a restart', async () => {
   const { services, relaunch } = await fillInvitation('Noah Kim', 'noah@');
-  await act(async () => services.appState.setState('background'));
-  await act(async () => services.appState.setState('active'));
+  await flushStorage(services);
 
   await relaunch();
   await pressButton('Invite client');
@@ -69,7 +72,7 @@ test('a reply that arrives after the form was discarded leaves Clients on screen
   await pressButton('Create invitation');
   await pressButton('Back');
   await pressButton('Discard');
-  listInvitations(api, [buildInvitation()]);
+  mockInvitationList(api, [buildInvitation()]);
 
   await sendReply(201, buildInvitation());
 

@@ -1,6 +1,6 @@
 import { buildLibrarySections, EMPTY_FILTERS } from '@/library/catalog';
 
-import { buildTemplate, EXPOSURE_LOG, GRATITUDE_JOURNAL, OWN_TEMPLATE, PHQ_9 } from './template-fixtures';
+import { buildTemplate, EXPOSURE_LOG, GRATITUDE_JOURNAL, OWN_TEMPLATE, PHQ_9 } from '../support/fixtures/templates';
 
 function listTitlesBySection(templates, filters = EMPTY_FILTERS) {
   return buildLibrarySections(templates, filters).map(({ items }) => items.map(({ title }) => title));

@@ -1,20 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  createActivitiesEnvironment,
-  fillField,
-  openLibraryTab,
-  pressButton,
-  pressControl,
-} from '../activities/activities-support';
-import { GRATITUDE_JOURNAL } from './template-fixtures';
+import { fillField, pressButton, pressControl } from '../support/actions';
+import { createDeferredReply } from '../support/deferred-reply';
+import { createActivitiesEnvironment, openLibraryTab } from '../support/environments/activities';
+import { GRATITUDE_JOURNAL } from '../support/fixtures/templates';
+import { buildPage } from '../support/mock-api';
 
 const listSendLabels = () =>
   screen.queryAllByRole('button', { name: /^Send ./ }).map((button) => button.props.accessibilityLabel);
 
 test('a skeleton shows during the first load', async () => {
   const environment = createActivitiesEnvironment();
-  environment.api.onGet('/templates').reply(() => new Promise(() => {}));
+  environment.api.onGet('/templates').reply(createDeferredReply().handler);
 
   await openLibraryTab(environment);
 
@@ -26,7 +23,7 @@ test('Retry loads the templates after a server error', async () => {
   environment.api.onGet('/templates').reply(500, { code: 'internal_error' });
   await openLibraryTab(environment);
   await screen.findByText('This didn’t load');
-  environment.api.onGet('/templates').reply(200, { items: [GRATITUDE_JOURNAL], nextCursor: null });
+  environment.api.onGet('/templates').reply(200, buildPage([GRATITUDE_JOURNAL]));
 
   await pressButton('Retry');
 

@@ -1,15 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createActivitiesEnvironment,
-  fillField,
-  openClientLibrary,
-  openLibraryTab,
-  pressButton,
-  pressButtonTwice,
-  pressControl,
-} from '../activities/activities-support';
-import { installClock, MAYA } from '../activities/assignment-fixtures';
+import { fillField, pressButton, pressButtonTwice, pressControl } from '../support/actions';
+import { installClock } from '../support/clock';
+import { createActivitiesEnvironment, openClientLibrary, openLibraryTab } from '../support/environments/activities';
+import { MAYA } from '../support/fixtures/assignments';
+import { getRequestBodies } from '../support/mock-api';
+import { setOnline } from '../support/phone';
 
 installClock();
 
@@ -28,7 +24,7 @@ describe('from a client', () => {
     await pressButton('Send Gratitude journal');
 
     expect(await screen.findByLabelText(/^Gratitude journal, Active, Once/)).toBeOnTheScreen();
-    expect(environment.getRequestBodies('post', '/assignments')).toEqual([
+    expect(getRequestBodies(environment.api, 'post', '/assignments')).toEqual([
       { linkId: 'link-maya', templateId: 'template-gratitude', recurrence: 'once' },
     ]);
   });
@@ -57,7 +53,7 @@ describe('from a client', () => {
     const environment = createActivitiesEnvironment();
     await openClientLibrary(environment);
     await screen.findByText('Gratitude journal');
-    await environment.setOnline(false);
+    await setOnline(environment.services, false);
     await pressButton('Send Gratitude journal');
     await screen.findByText('Gratitude journal will be sent to Maya when you’re back online');
 

@@ -1,16 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createActivitiesEnvironment,
-  fillField,
-  flushStorage,
-  openLibraryTab,
-  pressButton,
-  pressButtonTwice,
-  pressControl,
-} from '../activities/activities-support';
+import { fillField, pressButton, pressButtonTwice, pressControl, pressTab } from '../support/actions';
+import { createActivitiesEnvironment, openLibraryTab } from '../support/environments/activities';
+import { GRATITUDE_JOURNAL, OWN_TEMPLATE } from '../support/fixtures/templates';
+import { buildPage, getRequestBodies } from '../support/mock-api';
+import { flushStorage, setOnline } from '../support/phone';
 import { renderApp } from '../support/render-app';
-import { GRATITUDE_JOURNAL, OWN_TEMPLATE } from './template-fixtures';
 
 const OWN_TEMPLATE_URL = '/templates/template-own';
 
@@ -35,7 +30,7 @@ async function fillRequiredFields() {
 }
 
 async function navigateToOwnTemplateEditor() {
-  await pressControl('tab', 'Library');
+  await pressTab('Library');
   await pressButton(/^Preview Evening walk/);
   await pressButton('Edit');
 }
@@ -64,7 +59,7 @@ test('a new prompt is saved with its options, before the closing help request', 
   await pressControl('switch', 'Question 2 is required');
   await saveTemplate();
 
-  expect(environment.getRequestBodies('post', '/templates')).toMatchObject([
+  expect(getRequestBodies(environment.api, 'post', '/templates')).toMatchObject([
     {
       title: 'Evening walk',
       prompts: [
@@ -84,7 +79,7 @@ test('Save tapped twice creates one template', async () => {
   await pressButtonTwice('Save');
 
   await screen.findByText('Evening walk saved to your library');
-  expect(environment.getRequestBodies('post', '/templates')).toHaveLength(1);
+  expect(getRequestBodies(environment.api, 'post', '/templates')).toHaveLength(1);
 });
 
 test('a missing title and question are reported under their fields', async () => {
@@ -100,7 +95,7 @@ test('saving offline says that it needs a connection and keeps the input', async
   const environment = createEditorEnvironment();
   await openBlankEditor(environment);
   await fillRequiredFields();
-  await environment.setOnline(false);
+  await setOnline(environment.services, false);
 
   await pressButton('Save');
 
@@ -123,10 +118,10 @@ test('a draft with an added prompt survives a relaunch', async () => {
   await fillRequiredFields();
   await pressButton('Add a question');
   await pressButton(/^Mood rating/);
-  await flushStorage(environment);
+  await flushStorage(environment.services);
 
   await relaunch();
-  await pressControl('tab', 'Library');
+  await pressTab('Library');
   await pressButton('Create an activity');
 
   expect(await screen.findByLabelText('Question 1')).toHaveDisplayValue('What did you notice?');
@@ -150,7 +145,7 @@ test('a copy of a built-in template is created with its prompts', async () => {
   await pressButton('Copy and make it your own');
   await saveTemplate();
 
-  expect(environment.getRequestBodies('post', '/templates')).toMatchObject([
+  expect(getRequestBodies(environment.api, 'post', '/templates')).toMatchObject([
     { title: 'Gratitude journal (my version)', category: 'gratitude', prompts: GRATITUDE_JOURNAL.prompts },
   ]);
 });
@@ -162,7 +157,7 @@ test('reordered prompts are saved as a new version', async () => {
   await pressButton('Move question 2 up');
   await saveTemplate();
 
-  expect(environment.getRequestBodies('put', OWN_TEMPLATE_URL)).toMatchObject([
+  expect(getRequestBodies(environment.api, 'put', OWN_TEMPLATE_URL)).toMatchObject([
     { prompts: [{ key: 'mood' }, { key: 'grateful_for' }] },
   ]);
 });
@@ -171,13 +166,13 @@ test('an edit restored from a draft is saved as a new version', async () => {
   const environment = createEditorEnvironment();
   const { relaunch } = await editOwnTemplate(environment);
   await fillField('Question 1', 'What did you hear?');
-  await flushStorage(environment);
+  await flushStorage(environment.services);
   await relaunch();
   await navigateToOwnTemplateEditor();
 
   await saveTemplate();
 
-  expect(environment.getRequestBodies('put', OWN_TEMPLATE_URL)).toMatchObject([
+  expect(getRequestBodies(environment.api, 'put', OWN_TEMPLATE_URL)).toMatchObject([
     { prompts: [{ label: 'What did you hear?' }, { key: 'mood' }] },
   ]);
 });
@@ -190,7 +185,7 @@ test('a prompt is removed after confirmation', async () => {
   await pressButton('Remove');
   await saveTemplate();
 
-  expect(environment.getRequestBodies('put', OWN_TEMPLATE_URL)).toMatchObject([{ prompts: [{ key: 'mood' }] }]);
+  expect(getRequestBodies(environment.api, 'put', OWN_TEMPLATE_URL)).toMatchObject([{ prompts: [{ key: 'mood' }] }]);
 });
 
 test('saving an unchanged template stores no version', async () => {
@@ -200,7 +195,7 @@ test('saving an unchanged template stores no version', async () => {
   await pressButton('Save');
 
   await screen.findByRole('button', { name: 'Create an activity' });
-  expect(environment.getRequestBodies('put', OWN_TEMPLATE_URL)).toEqual([]);
+  expect(getRequestBodies(environment.api, 'put', OWN_TEMPLATE_URL)).toEqual([]);
 });
 
 test('a retired template leaves the Library', async () => {
@@ -208,7 +203,7 @@ test('a retired template leaves the Library', async () => {
   environment.api.onDelete(OWN_TEMPLATE_URL).reply(204);
   await openLibraryTab(environment);
   await pressButton(/^Preview Evening walk/);
-  environment.api.onGet('/templates').reply(200, { items: [GRATITUDE_JOURNAL], nextCursor: null });
+  environment.api.onGet('/templates').reply(200, buildPage([GRATITUDE_JOURNAL]));
 
   await pressButton('Retire');
   await pressButton('Retire activity');

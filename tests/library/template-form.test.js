@@ -1,7 +1,7 @@
 import { listAddableTypes } from '@/library/prompt-types';
 import { convertTemplateToValues, convertValuesToContent, templateSchema } from '@/library/template-form';
 
-import { buildTemplate, OWN_TEMPLATE } from './template-fixtures';
+import { buildTemplate, OWN_TEMPLATE } from '../support/fixtures/templates';
 
 const VALUES = convertTemplateToValues(OWN_TEMPLATE);
 

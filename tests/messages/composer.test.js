@@ -1,16 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../support/actions';
 import { createDeferredReply } from '../support/deferred-reply';
-import { LINK_ID } from './message-fixtures';
-import {
-  createMessagingEnvironment,
-  getComposer,
-  LINK,
-  navigateToMessages,
-  openMessages,
-  pressButton,
-  typeMessage,
-} from './open-messages';
+import { createMessagingEnvironment, getComposer, openMessages, typeMessage } from '../support/environments/messaging';
+import { buildLink, LINK_ID, LINK_PATH } from '../support/fixtures/clients';
+import { navigateToClientTab } from '../support/navigation';
+import { setOnline } from '../support/phone';
 
 const FILE = {
   id: 'file-1',
@@ -37,7 +32,7 @@ test('a draft survives a relaunch', async () => {
   await typeMessage('Unfinished');
 
   await relaunch();
-  await navigateToMessages();
+  await navigateToClientTab('Messages');
 
   await waitFor(() => expect(getComposer()).toHaveDisplayValue('Unfinished'));
 });
@@ -72,7 +67,7 @@ test('removing an attachment from the draft deletes the shared file', async () =
 
 test('removing an attachment offline says that the file is still shared', async () => {
   const environment = await openWithAttachment();
-  await environment.setOnline(false);
+  await setOnline(environment.services, false);
 
   await pressButton('Remove Plan.pdf');
 
@@ -102,9 +97,13 @@ test('leaving the client during an upload says that the file was not shared', as
   expect(environment.api.history.post.at(-1).signal.aborted).toBe(true);
 });
 
-test("with the practitioner's switch off, a note replaces the composer and opens Settings", async () => {
+test("with the practitioner's switch off, there is no composer", async () => {
   await openMessages(createMessagingEnvironment({ practitioner: { messagingEnabled: false } }));
   expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test("with the practitioner's switch off, the note opens Settings", async () => {
+  await openMessages(createMessagingEnvironment({ practitioner: { messagingEnabled: false } }));
 
   await pressButton('Open Settings');
 
@@ -113,7 +112,7 @@ test("with the practitioner's switch off, a note replaces the composer and opens
 
 test("with the link's switch off, the note turns messaging on", async () => {
   const environment = createMessagingEnvironment({ link: { messagingEnabled: false } });
-  environment.api.onPatch(`/links/${LINK_ID}`, { messagingEnabled: true }).reply(200, LINK);
+  environment.api.onPatch(LINK_PATH, { messagingEnabled: true }).reply(200, buildLink());
   await openMessages(environment);
   expect(screen.getByText('Messaging is off for Maya')).toBeOnTheScreen();
 

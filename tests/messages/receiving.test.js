@@ -1,8 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton, pressTab } from '../support/actions';
+import { MINUTE_MS } from '../support/clock';
+import { createMessagingEnvironment, openMessages } from '../support/environments/messaging';
+import { CHANNEL_ID, CLIENT_ID } from '../support/fixtures/clients';
+import { buildClientMessage, buildHistory } from '../support/fixtures/messages';
+import { navigateToClientTab } from '../support/navigation';
+import { setAppState, setOnline } from '../support/phone';
 import { renderApp } from '../support/render-app';
-import { buildClientMessage, buildHistory, CHANNEL_ID, CLIENT_ID } from './message-fixtures';
-import { createMessagingEnvironment, navigateToMessages, openMessages, pressButton, pressTab } from './open-messages';
 
 const HISTORY_URL = `/channels/${CHANNEL_ID}/messages`;
 
@@ -29,10 +34,10 @@ describe('catching up', () => {
   test('returning to the foreground reconnects at once', async () => {
     const environment = createMessagingEnvironment();
     await openMessages(environment);
-    await environment.setAppState('background');
+    await setAppState(environment.services, 'background');
     await act(async () => environment.socketServer.dropConnections());
 
-    await environment.setAppState('active');
+    await setAppState(environment.services, 'active');
 
     expect(environment.socketServer.isConnected()).toBe(true);
   });
@@ -40,12 +45,12 @@ describe('catching up', () => {
   test('several pages of missed messages leave no gap', async () => {
     const environment = createMessagingEnvironment({ messages: buildHistory(1) });
     await openMessages(environment);
-    await environment.setOnline(false);
+    await setOnline(environment.services, false);
     for (let index = 0; index < 120; index += 1) {
       await environment.channel.receiveMessage('Missed');
     }
 
-    await environment.setOnline(true);
+    await setOnline(environment.services, true);
 
     await waitFor(() => expect(getListedSequences()).toHaveLength(121));
   });
@@ -63,13 +68,13 @@ describe('read receipts', () => {
   test('a message that arrives in the background is marked read only on return', async () => {
     const environment = createMessagingEnvironment();
     await openMessages(environment);
-    await environment.setAppState('background');
+    await setAppState(environment.services, 'background');
 
     await environment.channel.receiveMessage('Hello');
     await screen.findByText('Hello', { includeHiddenElements: true });
     expect(getReceipts(environment)).toEqual([]);
 
-    await environment.setAppState('active');
+    await setAppState(environment.services, 'active');
     expect(getReceipts(environment)).toEqual([{ channelId: CHANNEL_ID, sequence: 1 }]);
   });
 
@@ -77,12 +82,12 @@ describe('read receipts', () => {
     const environment = createMessagingEnvironment();
     await openMessages(environment);
     environment.services.biometrics.isAccepted = false;
-    await environment.setAppState('background');
+    await setAppState(environment.services, 'background');
     await environment.channel.receiveMessage('Hello');
     await screen.findByText('Hello', { includeHiddenElements: true });
 
-    const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 6 * 60_000);
-    await environment.setAppState('active');
+    const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 6 * MINUTE_MS);
+    await setAppState(environment.services, 'active');
     dateSpy.mockRestore();
 
     await screen.findByText('Midweek is locked');
@@ -127,7 +132,7 @@ describe('history', () => {
     const environment = createMessagingEnvironment({ messages: buildHistory(1) });
     environment.api.onGet(HISTORY_URL).reply(500);
     await renderApp(environment);
-    await navigateToMessages();
+    await navigateToClientTab('Messages');
     await screen.findByText('Something went wrong on our side. Please try again.');
     environment.api.onGet(HISTORY_URL).reply(environment.channel.replyWithPage);
 

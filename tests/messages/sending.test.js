@@ -1,15 +1,17 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { CLIENT_ID } from './message-fixtures';
+import { pressButton } from '../support/actions';
 import {
   createMessagingEnvironment,
   getComposer,
-  navigateToMessages,
   openMessages,
-  pressButton,
   sendMessage,
   typeMessage,
-} from './open-messages';
+} from '../support/environments/messaging';
+import { CLIENT_ID } from '../support/fixtures/clients';
+import { navigateToClientTab } from '../support/navigation';
+import { flushStorage, setOnline } from '../support/phone';
+import { findButton } from '../support/queries';
 
 async function openWithRefusedMessage(code) {
   const environment = createMessagingEnvironment();
@@ -50,8 +52,8 @@ test('a committed message whose acknowledgement is lost is stored and shown once
   await openMessages(environment);
   await sendMessage('Hello');
 
-  await environment.setOnline(false);
-  await environment.setOnline(true);
+  await setOnline(environment.services, false);
+  await setOnline(environment.services, true);
 
   await screen.findByLabelText(/^You: Hello, .* Sent$/);
   expect(socketServer.getPayloads('message:send')).toHaveLength(2);
@@ -77,16 +79,15 @@ test('two taps on Send before the next render send one message', async () => {
 test('messages sent offline stay queued across a kill, then are delivered once, in order', async () => {
   const environment = createMessagingEnvironment();
   const { relaunch } = await openMessages(environment);
-  await environment.setOnline(false);
+  await setOnline(environment.services, false);
   await sendMessage('First');
   await sendMessage('Second');
-  await environment.setAppState('background');
-  await environment.setAppState('active');
+  await flushStorage(environment.services);
 
   await relaunch();
-  await navigateToMessages();
+  await navigateToClientTab('Messages');
   expect(await screen.findByLabelText('You: First, Queued')).toBeOnTheScreen();
-  await environment.setOnline(true);
+  await setOnline(environment.services, true);
 
   await screen.findByLabelText(/^You: Second, .* Sent$/);
   expect(environment.socketServer.getPayloads('message:send').map(({ text }) => text)).toEqual(['First', 'Second']);
@@ -96,6 +97,11 @@ test('a message to an archived link fails with the reason', async () => {
   await openWithRefusedMessage('not_found');
 
   expect(screen.getByText('This client has been archived.')).toBeOnTheScreen();
+});
+
+test('the snackbar names the client of a failed message', async () => {
+  await openWithRefusedMessage('not_found');
+
   expect(screen.getByText('Your message to Maya Okafor wasn’t sent. This client has been archived.')).toBeOnTheScreen();
 });
 
@@ -131,7 +137,8 @@ test('4,001 characters are refused with the limit, and the draft is kept', async
   const environment = createMessagingEnvironment();
   await openMessages(environment);
 
-  await sendMessage('a'.repeat(4_001));
+  await typeMessage('a'.repeat(4_001));
+  await userEvent.press(await findButton('Send message'));
 
   expect(screen.getByRole('alert')).toHaveTextContent(/up to 4,000 characters/);
   expect(getComposer()).toHaveDisplayValue('a'.repeat(4_001));

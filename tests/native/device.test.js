@@ -2,8 +2,6 @@ import { Linking, Platform } from 'react-native';
 
 import { device } from '@/services/native/device';
 
-afterEach(() => jest.restoreAllMocks());
-
 test('getName returns the model on Android', () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   jest.spyOn(Platform, 'constants', 'get').mockReturnValue({ Model: 'Pixel 9' });

@@ -23,8 +23,6 @@ beforeEach(() => {
   unlink.mockClear();
 });
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('pickPhoto', () => {
   test.each([
     ['image/jpg', 'image/jpeg', 'IMG_20270111_140509.jpg'],

@@ -27,7 +27,6 @@ beforeEach(() => {
 
 afterEach(() => {
   jest.clearAllTimers();
-  jest.restoreAllMocks();
 });
 
 test('shareText resolves to false when the sheet is dismissed', async () => {
@@ -75,7 +74,7 @@ describe('on Android', () => {
     jest.replaceProperty(Platform, 'OS', 'android');
   });
 
-  test('the file is still there for the chosen app to read', async () => {
+  test('the file is kept for the chosen app to read', async () => {
     await shareFile();
 
     expect(unlink).not.toHaveBeenCalled();

@@ -1,15 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createClientEnvironment,
-  findButton,
-  getRequestBodies,
-  LINK_PATH,
-  openClient,
-  openOverview,
-  pressButton,
-} from '../clients/client-environment';
-import { buildDailyMoods, buildHelpRequest, buildOverview, buildResponse } from '../clients/client-fixtures';
+import { pressButton } from '../support/actions';
+import { createClientEnvironment, openClient, openOverview } from '../support/environments/client';
+import { LINK_PATH } from '../support/fixtures/clients';
+import { buildDailyMoods, buildOverview } from '../support/fixtures/overview';
+import { buildHelpRequest, buildResponse } from '../support/fixtures/responses';
+import { getRequestBodies } from '../support/mock-api';
+import { setOnline } from '../support/phone';
+import { findButton } from '../support/queries';
 
 const OVERVIEW_PATH = `${LINK_PATH}/overview`;
 
@@ -106,7 +104,7 @@ test('paging loads the previous week', async () => {
 
 test('offline, a week that is not cached keeps the open help requests on screen', async () => {
   const { services } = await openOverviewWith({ helpRequests: [buildHelpRequest()] });
-  await act(async () => services.connectivity.setOnline(false));
+  await setOnline(services, false);
 
   await pressButton('Previous week');
 

@@ -7,9 +7,10 @@ import { generateEncryptionKey } from '@/security/cipher';
 import { createEncryptedStorage } from '@/security/encrypted-storage';
 
 import { createFakeStorage } from '../../dev/fakes/fake-storage';
-import { toPage } from '../clients/client-environment';
-import { buildLink, buildOverview } from '../clients/client-fixtures';
-import { buildHistory } from '../messages/message-fixtures';
+import { buildLink } from '../support/fixtures/clients';
+import { buildHistory } from '../support/fixtures/messages';
+import { buildOverview } from '../support/fixtures/overview';
+import { buildPage } from '../support/mock-api';
 import { buildClients, buildEntries } from './practice';
 
 const PAGE_SIZE = 50;
@@ -30,7 +31,7 @@ function fillCache(queryClient, clientCount) {
     queryClient.setQueryData(queryKeys.link(linkId), buildLink());
     queryClient.setQueryData(queryKeys.overview(linkId), buildOverview());
     queryClient.setQueryData(queryKeys.responses(linkId), {
-      pages: [toPage(buildEntries(PAGE_SIZE))],
+      pages: [buildPage(buildEntries(PAGE_SIZE))],
       pageParams: [null],
     });
     queryClient.setQueryData(queryKeys.messages(linkId), buildHistory(PAGE_SIZE));

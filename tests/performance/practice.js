@@ -1,9 +1,11 @@
-import { buildAssignment } from '../activities/assignment-fixtures';
-import { LINK_PATH, toPage } from '../clients/client-environment';
-import { buildClient, buildDailyMoods, buildLink, buildOverview, buildResponse } from '../clients/client-fixtures';
-import { GRATITUDE_JOURNAL } from '../library/template-fixtures';
-import { buildHistory, CHANNEL_ID } from '../messages/message-fixtures';
-import { createTestEnvironment, EMPTY_PAGE } from '../support/test-environment';
+import { buildAssignment } from '../support/fixtures/assignments';
+import { buildClient, buildLink, CHANNEL_ID, LINK_PATH } from '../support/fixtures/clients';
+import { buildHistory } from '../support/fixtures/messages';
+import { buildDailyMoods, buildOverview } from '../support/fixtures/overview';
+import { buildResponse } from '../support/fixtures/responses';
+import { GRATITUDE_JOURNAL } from '../support/fixtures/templates';
+import { buildPage, EMPTY_PAGE } from '../support/mock-api';
+import { createTestEnvironment } from '../support/test-environment';
 import { createRequestGate } from './request-gate';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -44,14 +46,14 @@ export function createPracticeEnvironment({ clientCount = 20, messageCount = 20,
   const requestGate = createRequestGate(services.transport.httpAdapter);
 
   services.transport.httpAdapter = requestGate.httpAdapter;
-  api.onGet('/clients').reply(200, toPage(clients));
-  api.onGet('/templates').reply(200, toPage([GRATITUDE_JOURNAL]));
+  api.onGet('/clients').reply(200, buildPage(clients));
+  api.onGet('/templates').reply(200, buildPage([GRATITUDE_JOURNAL]));
   api.onGet(LINK_PATH).reply(200, buildLink());
   api.onGet(`${LINK_PATH}/overview`).reply(200, buildOverview({ dailyMoods, averageMood: 5.6 }));
-  api.onGet(`${LINK_PATH}/assignments`).reply(200, toPage([buildAssignment({ title: 'Evening walk' })]));
-  api.onGet(`${LINK_PATH}/responses`).reply(200, toPage(entries));
+  api.onGet(`${LINK_PATH}/assignments`).reply(200, buildPage([buildAssignment({ title: 'Evening walk' })]));
+  api.onGet(`${LINK_PATH}/responses`).reply(200, buildPage(entries));
   api.onGet(`${LINK_PATH}/files`).reply(200, EMPTY_PAGE);
   api.onGet('/responses/response-0').reply(200, { ...entries[0], prompts: GRATITUDE_JOURNAL.prompts });
-  api.onGet(`/channels/${CHANNEL_ID}/messages`).reply(200, toPage(buildHistory(messageCount)));
+  api.onGet(`/channels/${CHANNEL_ID}/messages`).reply(200, buildPage(buildHistory(messageCount)));
   return { ...environment, clients, requestGate };
 }

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
-import { toPage } from '../clients/client-environment';
-import { buildClientMessage } from '../messages/message-fixtures';
+import { buildClientMessage } from '../support/fixtures/messages';
+import { buildPage } from '../support/mock-api';
 import { renderApp } from '../support/render-app';
 import { finishPendingWork } from './clock';
 import { layOutList } from './list-layout';
@@ -69,7 +69,7 @@ export async function measureIncomingMessageInClients(clientCount) {
   const sender = clients[4];
   const message = buildClientMessage(1, { linkId: sender.linkId });
   const updatedSender = { ...sender, section: 'attention', unreadMessageCount: 1, lastActivityAt: message.createdAt };
-  api.onGet('/clients').reply(200, toPage([updatedSender, ...clients.filter((client) => client !== sender)]));
+  api.onGet('/clients').reply(200, buildPage([updatedSender, ...clients.filter((client) => client !== sender)]));
 
   return measureRendering(() => act(async () => socketServer.emit('message:new', message)));
 }

@@ -1,4 +1,4 @@
-import { installClock } from './clock';
+import { installManualClock } from './clock';
 import {
   measureIncomingMessageInClients,
   measureIncomingMessageInThread,
@@ -6,11 +6,7 @@ import {
   measureListMount,
 } from './rendering-measurements';
 
-installClock();
-
-afterEach(() => {
-  jest.restoreAllMocks();
-});
+installManualClock();
 
 // The window holds 24 cells, and section titles take some of them.
 test.each([

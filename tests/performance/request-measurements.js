@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { advanceTime, MINUTE_MS } from '../support/clock';
 import { renderApp } from '../support/render-app';
-import { advanceTime, finishPendingWork } from './clock';
+import { finishPendingWork } from './clock';
 import { layOutList } from './list-layout';
 import { createPracticeEnvironment } from './practice';
 import { runSteps, SCREENS } from './screens';
@@ -9,7 +10,7 @@ import { runSteps, SCREENS } from './screens';
 // Longer than a query stays fresh, and shorter than the auto-lock delay.
 const STALE_AGE_MS = 60_000;
 // The server announces the expiry of a ten-minute access token one minute ahead.
-const TOKEN_RENEWAL_INTERVAL_MS = 9 * 60_000;
+const TOKEN_RENEWAL_INTERVAL_MS = 9 * MINUTE_MS;
 
 async function openScreen(steps, sizes) {
   const environment = createPracticeEnvironment(sizes);

@@ -1,4 +1,4 @@
-import { installClock } from './clock';
+import { installManualClock } from './clock';
 import {
   measureCachedVisit,
   measureIdleRequests,
@@ -7,7 +7,7 @@ import {
 } from './request-measurements';
 import { SCREENS } from './screens';
 
-installClock();
+installManualClock();
 
 test.each([
   ['Overview', ['/links/link-1', '/links/link-1/overview']],

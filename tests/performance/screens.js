@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { LINK_ID } from '../clients/client-fixtures';
+import { LINK_ID } from '../support/fixtures/clients';
 import { finishPendingWork } from './clock';
 
 const createPressStep = (role, name) => () => fireEvent.press(screen.getByRole(role, { name }));

@@ -1,68 +1,39 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { loadTokens } from '@/auth/auth-session-storage';
 import { draftUpdated } from '@/store/drafts-slice';
 import { itemAdded } from '@/store/outbox-slice';
 
-import {
-  findSignInScreen,
-  pressButton,
-  readStoredState,
-  setAppState,
-  signInThroughScreens,
-  updateStoredState,
-} from '../auth/auth-support';
+import { pressButton } from '../support/actions';
+import { buildClient } from '../support/fixtures/clients';
+import { buildAssignmentItem } from '../support/fixtures/outbox-items';
+import { buildPage, getRequests } from '../support/mock-api';
+import { flushStorage, setOnline } from '../support/phone';
+import { findSignInScreen } from '../support/queries';
 import { PASSWORD, renderApp } from '../support/render-app';
+import { signInThroughScreens } from '../support/sign-in';
+import { readStoredState, updateStoredState } from '../support/stored-state';
 import { createTestEnvironment, PRACTITIONER, TOKENS } from '../support/test-environment';
 
 const OTHER_TOKENS = { accountId: 'other-account', accessToken: 'other-access', refreshToken: 'other-refresh' };
-const CLIENT = {
-  linkId: 'link-1',
-  displayName: 'Maya Okafor',
-  chatChannelId: 'channel-1',
-  clientTimeZone: 'America/Chicago',
-  section: 'all',
-  lastActivityAt: null,
-  nextSessionAt: null,
-  unreadMessageCount: 0,
-  responseCountSinceLastSession: 0,
-  averageMood: null,
-  moodTrend: null,
-  openHelpRequestCount: 0,
-  hasSelfHarmRequest: false,
-  daysWithoutCheckIn: null,
-};
-const QUEUED_ASSIGNMENT = {
-  id: 'item-1',
-  kind: 'assignment',
-  linkId: 'link-1',
-  createdAt: '2027-01-07T14:00:00Z',
-  payload: {
-    title: 'Gratitude journal',
-    category: 'gratitude',
-    clientTimeZone: 'America/Chicago',
-    request: { linkId: 'link-1', templateId: 'template-1', recurrence: 'once', note: 'Before bed' },
-  },
-};
 
 const getKeys = (storage) => [...storage.entries.keys()];
 const getCacheKeys = (services) => getKeys(services.keyValueStorage).filter((key) => key.startsWith('cache.'));
-const getAssignmentRequests = (api) => api.history.post.filter(({ url }) => url === '/assignments');
+const getAssignmentRequests = (api) => getRequests(api, 'post', '/assignments');
 
-/** Signed in, with a cached client, a draft, and an assignment that the network keeps from leaving. */
+/** Signed in, with a cached client, a draft, and an assignment that network errors keep queued. */
 async function launchWithData() {
   const environment = createTestEnvironment();
   const { api, services } = environment;
-  api.onGet('/clients').reply(200, { items: [CLIENT], nextCursor: null });
+  api.onGet('/clients').reply(200, buildPage([buildClient()]));
   api.onPost('/assignments').networkError();
   await updateStoredState(services, [
-    itemAdded(QUEUED_ASSIGNMENT),
+    itemAdded(buildAssignmentItem()),
     draftUpdated({ draftKey: 'draft-1', values: { text: 'How was the meeting?' } }),
   ]);
   const { relaunch } = await renderApp(environment);
   await screen.findByText('Maya Okafor');
-  await setAppState(services, 'background');
-  await setAppState(services, 'active');
+  await flushStorage(services);
   await waitFor(() => expect(getCacheKeys(services).length).toBeGreaterThan(1));
   return { ...environment, relaunch };
 }
@@ -84,19 +55,24 @@ async function signOutFromLockScreen({ relaunch, services }) {
   await findSignInScreen();
 }
 
-test('raw storage holds no readable name, note, draft or secret', async () => {
+test('key-value storage holds no readable name, note, draft or token', async () => {
   const { services } = await launchWithData();
 
   const entries = [...services.keyValueStorage.entries];
 
   const decodedValues = entries.map(([, value]) => Buffer.from(value, 'base64').toString('latin1'));
   expect([...entries.flat(), ...decodedValues].join()).not.toMatch(/Maya|Elena|Gratitude|Before bed|meeting|refresh-1/);
+});
+
+test('secure storage does not hold the password', async () => {
+  const { services } = await launchWithData();
+
   expect([...services.secureStorage.entries.values()].join()).not.toContain(PASSWORD);
 });
 
 test('a cold start offline shows the last client list', async () => {
   const { relaunch, services } = await launchWithData();
-  await act(async () => services.connectivity.setOnline(false));
+  await setOnline(services, false);
 
   await relaunch();
 
@@ -172,8 +148,6 @@ describe('when storage cannot be read at launch', () => {
     await screen.findByText('Something went wrong');
     return environment;
   }
-
-  afterEach(() => jest.restoreAllMocks());
 
   test('the practitioner stays signed in', async () => {
     const { services } = await launchWithUnavailableKeychain();

@@ -9,7 +9,7 @@ function createStorages() {
   return { keyValueStorage, storage };
 }
 
-test('a short write that follows a long one wins', async () => {
+test('a short write that follows a long one is the stored value', async () => {
   const { storage } = createStorages();
 
   await Promise.all([storage.setItem('key', 'a'.repeat(200_000)), storage.setItem('key', 'newest')]);

@@ -8,7 +8,6 @@ function startTimer() {
 const shiftDeviceClock = (offsetMs) => jest.setSystemTime(Date.now() + offsetMs);
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 test.each([
   [299_999, 0],

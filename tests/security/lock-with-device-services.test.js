@@ -1,12 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { findLockScreen, pressButton } from '../auth/auth-support';
-import { LINK_ID } from '../messages/message-fixtures';
-import { createMessagingEnvironment, openMessages } from '../messages/open-messages';
+import { pressButton } from '../support/actions';
+import { advanceTime, MINUTE_MS } from '../support/clock';
+import { createMessagingEnvironment, openMessages } from '../support/environments/messaging';
+import { LINK_ID } from '../support/fixtures/clients';
+import { setAppState } from '../support/phone';
+import { findLockScreen } from '../support/queries';
 import { renderApp } from '../support/render-app';
 import { createTestEnvironment, PRACTITIONER } from '../support/test-environment';
 
-const AUTO_LOCK_DELAY_MS = PRACTITIONER.autoLockMinutes * 60_000;
+const AUTO_LOCK_DELAY_MS = PRACTITIONER.autoLockMinutes * MINUTE_MS;
 const FILE = { id: 'file-1', linkId: LINK_ID, name: 'Plan.pdf', mimeType: 'application/pdf', sizeBytes: 2048 };
 
 /** Keeps the next document picker open until the returned function picks `FILE`. */
@@ -24,21 +27,20 @@ function holdDocumentPicker(filePicker) {
 }
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
 
 test('a file that is picked after the auto-lock delay is in the draft after unlock', async () => {
   const environment = createMessagingEnvironment();
-  const { api, services, setAppState } = environment;
+  const { api, services } = environment;
   const pickFile = holdDocumentPicker(services.filePicker);
   api.onPost(`/links/${LINK_ID}/files`).reply(201, FILE);
   await openMessages(environment);
   await pressButton('Attach a file');
   await pressButton(/Choose a PDF/);
 
-  await setAppState('background');
+  await setAppState(services, 'background');
   jest.setSystemTime(Date.now() + AUTO_LOCK_DELAY_MS);
   await pickFile();
-  await setAppState('active');
+  await setAppState(services, 'active');
 
   expect(await screen.findByRole('button', { name: 'Remove Plan.pdf' })).toBeOnTheScreen();
   expect(services.biometrics.promptCount).toBe(2);
@@ -49,7 +51,7 @@ test('the camera is off while the app is locked', async () => {
   await pressButton('Scan a client’s code');
   await screen.findByTestId('qr-scanner');
 
-  await act(() => jest.advanceTimersByTimeAsync(AUTO_LOCK_DELAY_MS));
+  await advanceTime(AUTO_LOCK_DELAY_MS);
 
   await findLockScreen();
   expect(screen.queryByTestId('qr-scanner', { includeHiddenElements: true })).toBeNull();

@@ -1,22 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  fillField,
-  findClientsScreen,
-  findLockScreen,
-  findSignInScreen,
-  getPostBodies,
-  pressButton,
-  replyInvalidCredentials,
-  setAppState,
-} from '../auth/auth-support';
+import { fillField, pressButton } from '../support/actions';
+import { advanceTime, DAY_MS, MINUTE_MS } from '../support/clock';
+import { buildInvalidCredentialsReply, getRequestBodies } from '../support/mock-api';
+import { setAppState, setOnline, suspendApp } from '../support/phone';
+import { findClientsScreen, findLockScreen, findSignInScreen } from '../support/queries';
 import { PASSWORD, renderApp } from '../support/render-app';
 import { createTestEnvironment, PRACTITIONER } from '../support/test-environment';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
-
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const queryLockScreen = () => screen.queryByText('Midweek is locked');
 
 /** Unlocked at first, and every later biometric prompt is cancelled. */
@@ -35,20 +26,12 @@ async function launchLocked({ biometricType = 'faceId' } = {}) {
   return { ...environment, relaunch };
 }
 
-// Only the device clock moves, as timers are suspended in the background.
-async function leaveAndReturn(services, clockOffsetMs) {
-  await setAppState(services, 'background');
-  jest.setSystemTime(Date.now() + clockOffsetMs);
-  await setAppState(services, 'active');
-}
-
 async function submitPassword(password) {
   await fillField('Password', password);
   await pressButton('Unlock');
 }
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
 
 describe('locking', () => {
   test('a cold start is locked and hides the screens from screen readers', async () => {
@@ -62,25 +45,33 @@ describe('locking', () => {
     const { services } = await launchUnlocked();
     await findClientsScreen();
 
-    await leaveAndReturn(services, 4 * MINUTE_MS);
+    await suspendApp(services, 4 * MINUTE_MS);
 
     expect(queryLockScreen()).toBeNull();
   });
 
-  test('a return after the delay locks and prompts for biometrics', async () => {
+  test('a return after the delay locks', async () => {
     const { services } = await launchUnlocked();
     await findClientsScreen();
 
-    await leaveAndReturn(services, 5 * MINUTE_MS);
+    await suspendApp(services, 5 * MINUTE_MS);
 
     expect(queryLockScreen()).toBeVisible();
+  });
+
+  test('a return after the delay prompts for biometrics', async () => {
+    const { services } = await launchUnlocked();
+    await findClientsScreen();
+
+    await suspendApp(services, 5 * MINUTE_MS);
+
     await waitFor(() => expect(services.biometrics.promptCount).toBe(2));
   });
 
   test('setting the clock back in the background locks', async () => {
     const { services } = await launchUnlocked();
 
-    await leaveAndReturn(services, -60 * MINUTE_MS);
+    await suspendApp(services, -60 * MINUTE_MS);
 
     expect(queryLockScreen()).toBeVisible();
   });
@@ -136,7 +127,7 @@ describe('with a sheet open', () => {
     expect(screen.queryByLabelText('Search by city or region')).toBeNull();
   });
 
-  test('the sheet and its text are still there after unlock', async () => {
+  test('the sheet and its text are kept after unlock', async () => {
     const { services } = await openTimeZoneSheet();
     await advanceTime(5 * MINUTE_MS);
     services.biometrics.isAccepted = true;
@@ -151,7 +142,7 @@ describe('biometrics', () => {
   test('after cancelling the prompt, leaving and coming back, the app is still locked', async () => {
     const { services } = await launchLocked();
 
-    await leaveAndReturn(services, 1_000);
+    await suspendApp(services, 1_000);
 
     await waitFor(() => expect(services.biometrics.promptCount).toBe(2));
     expect(queryLockScreen()).toBeVisible();
@@ -171,7 +162,7 @@ describe('biometrics', () => {
     const authenticate = jest.spyOn(services.biometrics, 'authenticate').mockReturnValue(new Promise(() => {}));
     await pressButton(/^Unlock/);
 
-    await leaveAndReturn(services, 0);
+    await suspendApp(services, 0);
 
     expect(authenticate).toHaveBeenCalledTimes(1);
   });
@@ -180,7 +171,7 @@ describe('biometrics', () => {
     const { services } = await launchLocked();
     services.biometrics.isAccepted = true;
 
-    await leaveAndReturn(services, 14 * DAY_MS);
+    await suspendApp(services, 14 * DAY_MS);
 
     expect(await screen.findByText(/after 14 days without connecting/)).toBeVisible();
   });
@@ -190,7 +181,7 @@ describe('password', () => {
   async function launchLockedOffline() {
     const environment = await launchLocked({ biometricType: null });
     await screen.findByRole('heading', { name: 'Clients', includeHiddenElements: true });
-    await act(async () => environment.services.connectivity.setOnline(false));
+    await setOnline(environment.services, false);
     return environment;
   }
 
@@ -209,12 +200,12 @@ describe('password', () => {
     await submitPassword(PASSWORD);
 
     expect(await findClientsScreen()).toBeVisible();
-    expect(getPostBodies(api, '/auth/reauthenticate')).toEqual([{ password: PASSWORD }]);
+    expect(getRequestBodies(api, 'post', '/auth/reauthenticate')).toEqual([{ password: PASSWORD }]);
   });
 
   test("the server's refusal overrides the stored verifier", async () => {
     const { api } = await launchLocked({ biometricType: null });
-    api.onPost('/auth/reauthenticate').reply(...replyInvalidCredentials('Wrong password.'));
+    api.onPost('/auth/reauthenticate').reply(...buildInvalidCredentialsReply('Wrong password.'));
 
     await submitPassword(PASSWORD);
 

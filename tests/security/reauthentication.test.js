@@ -1,5 +1,4 @@
 import '@/i18n';
-
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render, screen, waitFor } from '@testing-library/react-native';
 
@@ -12,7 +11,8 @@ import { UiProvider } from '@/components/ui-provider';
 import { ReauthenticationHost } from '@/security/reauthentication-host';
 import { useReauthentication } from '@/security/use-reauthentication';
 
-import { fillField, pressButton, replyInvalidCredentials } from '../auth/auth-support';
+import { fillField, pressButton } from '../support/actions';
+import { buildInvalidCredentialsReply } from '../support/mock-api';
 import { createTestEnvironment } from '../support/test-environment';
 
 function SensitiveAction({ onResult }) {
@@ -52,7 +52,7 @@ test('the right password yields the token', async () => {
 
 test('a wrong password is explained and the dialog stays open', async () => {
   const { api, onResult } = await openDialog();
-  api.onPost('/auth/reauthenticate').reply(...replyInvalidCredentials('That password isn’t right.'));
+  api.onPost('/auth/reauthenticate').reply(...buildInvalidCredentialsReply('That password isn’t right.'));
 
   await fillField('Password', 'wrong password');
   await pressButton('Continue');

@@ -1,20 +1,22 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { fillField, findSignInScreen, pressButton } from '../auth/auth-support';
+import { fillField, pressButton, pressTab } from '../support/actions';
 import { createDeferredReply } from '../support/deferred-reply';
+import { getRequestBodies } from '../support/mock-api';
+import { findSignInScreen } from '../support/queries';
 import { renderApp } from '../support/render-app';
 import { createTestEnvironment, PRACTITIONER } from '../support/test-environment';
 
 async function openSettings(environment = createTestEnvironment()) {
   environment.api.onPatch('/me').reply(({ data }) => [200, { ...PRACTITIONER, ...JSON.parse(data) }]);
   await renderApp(environment);
-  await fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await pressTab('Settings');
   await screen.findByText('Elena Hart');
 
   return environment;
 }
 
-const getPatchBodies = (api) => api.history.patch.map(({ data }) => JSON.parse(data));
+const getPatchBodies = (api) => getRequestBodies(api, 'patch', '/me');
 
 test.each([
   ['Messaging', 'messagingEnabled'],
@@ -73,14 +75,23 @@ test('a denied permission links to the phone’s settings', async () => {
   expect(environment.services.device.openedSettingsCount).toBe(1);
 });
 
-test('a build without a push provider says so and does not request the permission', async () => {
+test('a build without a push provider says so', async () => {
+  const environment = createTestEnvironment();
+  environment.services.push.token = null;
+
+  await openSettings(environment);
+
+  expect(await screen.findByText('Alerts arrive only while Midweek is open')).toBeOnTheScreen();
+});
+
+test('a build without a push provider does not request the permission', async () => {
   const environment = createTestEnvironment();
   environment.services.push.token = null;
   environment.services.notificationPermission.status = 'undetermined';
 
   await openSettings(environment);
 
-  expect(await screen.findByText('Alerts arrive only while Midweek is open')).toBeOnTheScreen();
+  await screen.findByText('Alerts arrive only while Midweek is open');
   expect(environment.services.notificationPermission.status).toBe('undetermined');
 });
 

@@ -4,7 +4,6 @@ import { matchesPasswordVerifier } from '@/security/password-verifier';
 
 import { createFakeServices } from '../../dev/fakes/fake-services';
 import { createFakeStorage } from '../../dev/fakes/fake-storage';
-// A fixture is the raw storage of a released version. It never changes; only the expected state does.
 import version1 from './fixtures/version-1.json';
 
 function createServices(fixture) {
@@ -16,7 +15,7 @@ function createServices(fixture) {
   };
 }
 
-test('the state of version 1 opens whole', async () => {
+test('the state of version 1 loads without loss', async () => {
   const services = createServices(version1);
 
   const { store } = await openAccount(services, { tokens: await loadTokens(services.secureStorage) });

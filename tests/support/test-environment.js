@@ -4,9 +4,9 @@ import MockAdapter from 'axios-mock-adapter';
 import { createAirplaneModeAdapter } from '../../dev/fakes/airplane-mode-adapter';
 import { createFakeServices } from '../../dev/fakes/fake-services';
 import { createFakeSocketServer } from './fake-socket-server';
+import { EMPTY_PAGE } from './mock-api';
 
 export const ACCOUNT_ID = '00000000-0000-4000-8000-000000000001';
-export const EMPTY_PAGE = { items: [], nextCursor: null };
 export const TOKENS = { accessToken: 'access-1', refreshToken: 'refresh-1', expiresIn: 600, accountId: ACCOUNT_ID };
 export const PRACTITIONER = {
   id: ACCOUNT_ID,

@@ -1,6 +1,7 @@
 import { queryKeys } from '@/api/query-keys';
 
-import { buildClientMessage, buildOwnMessage, CLIENT_ID, LINK_ID } from '../messages/message-fixtures';
+import { CLIENT_ID, LINK_ID } from '../support/fixtures/clients';
+import { buildClientMessage, buildOwnMessage } from '../support/fixtures/messages';
 import { ACCOUNT_ID } from '../support/test-environment';
 import { startSyncHarness } from './sync-harness';
 

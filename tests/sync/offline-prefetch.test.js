@@ -1,15 +1,17 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { CLIENT_SUMMARY, createMessagingEnvironment } from '../messages/open-messages';
+import { createMessagingEnvironment } from '../support/environments/messaging';
+import { buildClient } from '../support/fixtures/clients';
+import { buildPage } from '../support/mock-api';
 import { renderApp } from '../support/render-app';
 
 test("the templates, and the link and overview of today's clients only, are prefetched", async () => {
   const environment = createMessagingEnvironment();
   const items = [
-    { ...CLIENT_SUMMARY, linkId: 'today', section: 'attention', nextSessionAt: new Date().toISOString() },
-    { ...CLIENT_SUMMARY, linkId: 'later', nextSessionAt: '2099-01-01T15:00:00Z' },
+    buildClient({ linkId: 'today', section: 'attention', nextSessionAt: new Date().toISOString() }),
+    buildClient({ linkId: 'later', nextSessionAt: '2099-01-01T15:00:00Z' }),
   ];
-  environment.api.onGet('/clients').reply(200, { items, nextCursor: null });
+  environment.api.onGet('/clients').reply(200, buildPage(items));
 
   await renderApp(environment);
 

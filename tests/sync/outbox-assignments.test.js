@@ -1,9 +1,9 @@
 import { queryKeys } from '@/api/query-keys';
 
-import { advanceTime, startSyncHarness } from './sync-harness';
+import { DAY_MS } from '../support/clock';
+import { advanceTimers, startSyncHarness } from './sync-harness';
 
 const ASSIGNMENT = { id: 'assignment-1', linkId: 'link-1', status: 'active' };
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const getIdempotencyKeys = (api) => api.history.post.map(({ headers }) => headers['Idempotency-Key']);
 const getPatches = (api) => api.history.patch.map(({ url, data }) => [url, JSON.parse(data)]);
@@ -14,14 +14,14 @@ describe('sending', () => {
     api.onPost('/assignments').timeoutOnce().onPost('/assignments').reply(201, ASSIGNMENT);
 
     const itemId = enqueueAssignment();
-    await advanceTime(500);
+    await advanceTimers(500);
 
     expect(getIdempotencyKeys(api)).toEqual([itemId, itemId]);
     expect(getItems()).toEqual([]);
   });
 
-  test('network errors back off exponentially up to 30 s and never fail the item', async () => {
-    const { api, enqueueAssignment, getItems } = await startSyncHarness();
+  test('network errors back off exponentially up to 30 s', async () => {
+    const { api, enqueueAssignment } = await startSyncHarness();
     const startedAt = Date.now();
     const attemptOffsetsMs = [];
     api.onPost('/assignments').reply(() => {
@@ -30,9 +30,18 @@ describe('sending', () => {
     });
 
     enqueueAssignment();
-    await advanceTime(100_000);
+    await advanceTimers(100_000);
 
     expect(attemptOffsetsMs).toEqual([0, 500, 1_500, 3_500, 7_500, 15_500, 31_500, 61_500, 91_500]);
+  });
+
+  test('network errors never fail the item', async () => {
+    const { api, enqueueAssignment, getItems } = await startSyncHarness();
+    api.onPost('/assignments').networkError();
+
+    enqueueAssignment();
+    await advanceTimers(100_000);
+
     expect(getItems()).toMatchObject([{ status: 'queued' }]);
   });
 
@@ -40,12 +49,12 @@ describe('sending', () => {
     const { api, connectivity, enqueueAssignment, getItems } = await startSyncHarness();
     api.onPost('/assignments').networkError();
     enqueueAssignment();
-    await advanceTime(32_000);
+    await advanceTimers(32_000);
     connectivity.setOnline(false);
     api.onPost('/assignments').reply(201, ASSIGNMENT);
 
     connectivity.setOnline(true);
-    await advanceTime();
+    await advanceTimers();
 
     expect(getItems()).toEqual([]);
   });
@@ -55,19 +64,19 @@ describe('sending', () => {
     api.onPost('/assignments').reply(429, { code: 'rate_limited' }, { 'retry-after': '20' });
     enqueueAssignment();
 
-    await advanceTime(19_999);
+    await advanceTimers(19_999);
     expect(api.history.post).toHaveLength(1);
-    await advanceTime(1);
+    await advanceTimers(1);
     expect(api.history.post).toHaveLength(2);
   });
 
-  test('a permanent 500 fails the item, and a later message goes on', async () => {
+  test('a permanent 500 fails the item, and a later message is sent', async () => {
     const { api, enqueueAssignment, enqueueMessage, getItems, getSentTexts } = await startSyncHarness();
     api.onPost('/assignments').reply(500, { code: 'internal_error' });
 
     enqueueAssignment();
     enqueueMessage('Later');
-    await advanceTime(60_000);
+    await advanceTimers(60_000);
 
     expect(getItems()).toMatchObject([{ kind: 'assignment', status: 'failed' }]);
     expect(getSentTexts()).toEqual(['Later']);
@@ -78,7 +87,7 @@ describe('sending', () => {
     api.onPost('/assignments').reply(401, { code: 'unauthorized' });
 
     enqueueAssignment();
-    await advanceTime(60_000);
+    await advanceTimers(60_000);
 
     expect(getItems()).toMatchObject([{ status: 'queued' }]);
   });
@@ -92,35 +101,35 @@ describe('sending', () => {
       const { api, connectivity, enqueueAssignment } = await startSyncHarness({ isOnline: false });
       api.onPost('/assignments').reply(201, ASSIGNMENT);
       enqueueAssignment({ startDate });
-      await advanceTime(2 * DAY_MS);
+      await advanceTimers(2 * DAY_MS);
 
       connectivity.setOnline(true);
-      await advanceTime();
+      await advanceTimers();
 
       expect(JSON.parse(api.history.post[0].data).startDate).toBe(expected);
     },
   );
 
-  test('a sent assignment heads the cached list', async () => {
+  test('a sent assignment is first in the cached list', async () => {
     const { api, enqueueAssignment, queryClient } = await startSyncHarness();
     const queryKey = queryKeys.assignments('link-1');
     queryClient.setQueryData(queryKey, { pages: [{ items: [{ id: 'assignment-0' }] }], pageParams: [null] });
     api.onPost('/assignments').reply(201, ASSIGNMENT);
 
     enqueueAssignment();
-    await advanceTime();
+    await advanceTimers();
 
     expect(queryClient.getQueryData(queryKey).pages[0].items).toEqual([ASSIGNMENT, { id: 'assignment-0' }]);
   });
 });
 
 describe('undo', () => {
-  test('deletes an item that has not left', async () => {
+  test('deletes an item that was never attempted', async () => {
     const { api, connectivity, enqueueAssignment, getItems, outbox } = await startSyncHarness({ isOnline: false });
 
     outbox.undoAssignment(enqueueAssignment());
     connectivity.setOnline(true);
-    await advanceTime();
+    await advanceTimers();
 
     expect(getItems()).toEqual([]);
     expect(api.history.post).toEqual([]);
@@ -134,10 +143,10 @@ describe('undo', () => {
     api.onPost('/assignments').reply(() => new Promise((resolve) => setTimeout(resolve, 1_000, [201, ASSIGNMENT])));
     api.onPatch().reply(200, { ...ASSIGNMENT, status: 'cancelled' });
     const itemId = enqueueAssignment();
-    await advanceTime(elapsedMs);
+    await advanceTimers(elapsedMs);
 
     outbox.undoAssignment(itemId);
-    await advanceTime(5_000);
+    await advanceTimers(5_000);
 
     expect(getIdempotencyKeys(api)).toEqual([itemId, itemId]);
     expect(getPatches(api)).toEqual([['/assignments/assignment-1', { status: 'cancelled' }]]);
@@ -150,7 +159,7 @@ describe('undo', () => {
     api.onPatch().reply(409, { code: 'invalid_status_transition' });
 
     outbox.undoAssignment(enqueueAssignment());
-    await advanceTime();
+    await advanceTimers();
 
     expect(onItemFailed.mock.calls).toMatchObject([[{ kind: 'cancellation' }, { code: 'invalid_status_transition' }]]);
     expect(getItems()).toEqual([]);

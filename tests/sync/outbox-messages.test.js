@@ -1,4 +1,4 @@
-import { acknowledgeMessage, advanceTime, startSyncHarness } from './sync-harness';
+import { acknowledgeMessage, advanceTimers, startSyncHarness } from './sync-harness';
 
 const loseAcknowledgement = () => new Promise(() => {});
 const refuseText = (refusedText, error) => (payload) =>
@@ -9,55 +9,55 @@ test('a lost acknowledgement is retried with the same id', async () => {
   socketServer.onEvent('message:send', jest.fn(acknowledgeMessage).mockImplementationOnce(loseAcknowledgement));
 
   const itemId = enqueueMessage('Hello');
-  await advanceTime(16_000);
+  await advanceTimers(16_000);
 
   expect(socketServer.getPayloads('message:send').map(({ id }) => id)).toEqual([itemId, itemId]);
   expect(getItems()).toEqual([]);
 });
 
-test('messages queued offline leave in order when the connection returns', async () => {
+test('messages queued offline are sent in order when the connection returns', async () => {
   const { connectivity, enqueueMessage, getSentTexts } = await startSyncHarness({ isOnline: false });
   ['First', 'Second', 'Third'].forEach((text) => enqueueMessage(text));
 
   connectivity.setOnline(true);
-  await advanceTime();
+  await advanceTimers();
 
   expect(getSentTexts()).toEqual(['First', 'Second', 'Third']);
 });
 
-test('an unacknowledged message holds back its own client only', async () => {
+test('an unacknowledged message blocks only its own client’s messages', async () => {
   const { enqueueMessage, getSentTexts, socketServer } = await startSyncHarness();
   socketServer.onEvent('message:send', loseAcknowledgement);
 
   enqueueMessage('First');
   enqueueMessage('Second');
   enqueueMessage('Other client', 'link-2');
-  await advanceTime();
+  await advanceTimers();
 
   expect(getSentTexts()).toEqual(['First', 'Other client']);
 });
 
-test('a message to an archived link fails with the reason, and the others go on', async () => {
+test('a message to an archived link fails with the reason, and the others are sent', async () => {
   const { enqueueMessage, getItems, getSentTexts, socketServer } = await startSyncHarness();
   socketServer.onEvent('message:send', refuseText('Archived', { code: 'not_found' }));
 
   enqueueMessage('Archived');
   enqueueMessage('Other client', 'link-2');
-  await advanceTime(60_000);
+  await advanceTimers(60_000);
 
   expect(getSentTexts()).toEqual(['Archived', 'Other client']);
   expect(getItems()).toMatchObject([{ status: 'failed', errorCode: 'not_found', payload: { text: 'Archived' } }]);
 });
 
 test.each(['internal_error', 'service_unavailable'])(
-  'a permanent %s is retried five times, then the item fails and later items go on',
+  'a permanent %s is retried five times, then the item fails and later items are sent',
   async (code) => {
     const { enqueueMessage, getItems, getSentTexts, socketServer } = await startSyncHarness();
     socketServer.onEvent('message:send', refuseText('Broken', { code }));
 
     enqueueMessage('Broken');
     enqueueMessage('Later');
-    await advanceTime(60_000);
+    await advanceTimers(60_000);
 
     expect(getSentTexts()).toEqual([...Array(6).fill('Broken'), 'Later']);
     expect(getItems()).toMatchObject([{ status: 'failed', errorCode: code }]);
@@ -68,10 +68,10 @@ test('a retried item gets five more retries', async () => {
   const { enqueueMessage, getSentTexts, outbox, socketServer } = await startSyncHarness();
   socketServer.onEvent('message:send', refuseText('Broken', { code: 'internal_error' }));
   const itemId = enqueueMessage('Broken');
-  await advanceTime(60_000);
+  await advanceTimers(60_000);
 
   outbox.retryItem(itemId);
-  await advanceTime(60_000);
+  await advanceTimers(60_000);
 
   expect(getSentTexts()).toHaveLength(12);
 });
@@ -80,11 +80,11 @@ test('a rate limit holds across a reconnect', async () => {
   const { enqueueMessage, getSentTexts, socketServer } = await startSyncHarness();
   socketServer.onEvent('message:send', refuseText('Hello', { code: 'rate_limited', retryAfterSeconds: 10 }));
   enqueueMessage('Hello');
-  await advanceTime();
+  await advanceTimers();
 
   socketServer.dropConnections();
   socketServer.acceptReconnections();
-  await advanceTime(9_999);
+  await advanceTimers(9_999);
 
   expect(getSentTexts()).toEqual(['Hello']);
 });
@@ -104,7 +104,7 @@ test('the end of the auth session keeps an item in flight and sends no other', a
   enqueueMessage('Second');
 
   stopSync();
-  await advanceTime(60_000);
+  await advanceTimers(60_000);
 
   expect(getSentTexts()).toEqual(['First']);
   expect(getItems()).toHaveLength(2);

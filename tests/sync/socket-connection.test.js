@@ -1,4 +1,4 @@
-import { acknowledgeMessage, advanceTime, startSyncHarness } from './sync-harness';
+import { acknowledgeMessage, advanceTimers, startSyncHarness } from './sync-harness';
 
 test('a token that expires on an open socket is refreshed, and a message sent meanwhile is delivered', async () => {
   const { enqueueMessage, getSentTexts, socketServer } = await startSyncHarness();
@@ -6,7 +6,7 @@ test('a token that expires on an open socket is refreshed, and a message sent me
 
   socketServer.disconnectSockets();
   enqueueMessage('Hello');
-  await advanceTime(500);
+  await advanceTimers(500);
 
   expect(socketServer.handshakeTokens).toEqual(['token-1', 'token-2']);
   expect(getSentTexts()).toEqual(['Hello']);
@@ -21,7 +21,7 @@ test('a send refused as unauthorized is repeated on a socket with a new token', 
   socketServer.onEvent('message:send', refuseExpiredToken);
 
   enqueueMessage('Hello');
-  await advanceTime(2_000);
+  await advanceTimers(2_000);
 
   expect(getItems()).toEqual([]);
 });
@@ -30,7 +30,7 @@ test('an expiring token is renewed without a reconnect', async () => {
   const { socketServer } = await startSyncHarness();
 
   socketServer.emit('token:expiring', {});
-  await advanceTime();
+  await advanceTimers();
 
   expect(socketServer.getPayloads('token:renew')).toEqual([{ token: 'token-2' }]);
   expect(socketServer.handshakeTokens).toEqual(['token-1']);
@@ -41,7 +41,7 @@ test('a refused handshake refreshes the token and connects', async () => {
   socketServer.refusedTokens.add('token-1');
 
   connectivity.setOnline(true);
-  await advanceTime(500);
+  await advanceTimers(500);
 
   expect(socketServer.handshakeTokens).toEqual(['token-1', 'token-2']);
   expect(socketServer.isConnected()).toBe(true);
@@ -52,7 +52,7 @@ test('a failed refresh is retried', async () => {
   authSession.refreshAccessToken.mockRejectedValueOnce(new Error('timeout'));
 
   socketServer.disconnectSockets();
-  await advanceTime(1_500);
+  await advanceTimers(1_500);
 
   expect(socketServer.isConnected()).toBe(true);
 });
@@ -62,7 +62,7 @@ test('a stopped sync does not reconnect', async () => {
   socketServer.disconnectSockets();
 
   stopSync();
-  await advanceTime(60_000);
+  await advanceTimers(60_000);
 
   expect(socketServer.handshakeTokens).toEqual(['token-1']);
 });

@@ -8,7 +8,8 @@ import { createOutbox } from '@/sync/outbox';
 import { createSocketConnection } from '@/sync/socket-connection';
 import { startSync } from '@/sync/start-sync';
 
-import { buildOwnMessage, CHANNEL_ID, LINK_ID } from '../messages/message-fixtures';
+import { CHANNEL_ID, LINK_ID } from '../support/fixtures/clients';
+import { buildOwnMessage } from '../support/fixtures/messages';
 import { ACCOUNT_ID, createTestEnvironment } from '../support/test-environment';
 
 let stopSync;
@@ -19,10 +20,9 @@ beforeEach(() => {
 
 afterEach(() => {
   stopSync();
-  jest.useRealTimers();
 });
 
-export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+export const advanceTimers = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 export const acknowledgeMessage = ({ id, text }) => ({ message: buildOwnMessage(1, { id, text }) });
 
 /** Runs the sync modules without React, on fake timers. Tokens are `token-1`, `token-2` and so on. */
@@ -52,7 +52,7 @@ export async function startSyncHarness({ items = [], isOnline = true } = {}) {
     store,
     onItemFailed,
   });
-  await advanceTime();
+  await advanceTimers();
 
   return {
     api,

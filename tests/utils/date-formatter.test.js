@@ -4,7 +4,6 @@ const formatter = createDateFormatter({ timeZone: 'America/Los_Angeles', uses24H
 
 // Monday, January 11 at 10:00 PM in Los Angeles, and already Tuesday in the device's time zone.
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-12T06:00:00Z') }));
-afterEach(() => jest.useRealTimers());
 
 test.each([
   ['2027-01-12T05:59:30Z', 'just now'],

@@ -1,7 +1,9 @@
 import { act } from '@testing-library/react-native';
 
-import { ACCOUNT_ID } from '../support/test-environment';
-import { buildClientMessage, buildOwnMessage, CHANNEL_ID, LINK_ID } from './message-fixtures';
+import { CHANNEL_ID, LINK_ID } from './fixtures/clients';
+import { buildClientMessage, buildOwnMessage } from './fixtures/messages';
+import { buildPage } from './mock-api';
+import { ACCOUNT_ID } from './test-environment';
 
 /** The server's side of one channel: its history route, idempotent sends and relayed read receipts. */
 export function createFakeChannel({ api, socketServer }, initialMessages) {
@@ -12,7 +14,7 @@ export function createFakeChannel({ api, socketServer }, initialMessages) {
       after === undefined
         ? messages.filter(({ sequence }) => sequence < before).slice(-limit)
         : messages.filter(({ sequence }) => sequence > after).slice(0, limit);
-    return [200, { items, nextCursor: null }];
+    return [200, buildPage(items)];
   }
 
   function storeMessage({ id, text }) {

@@ -1,19 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
-import { renderApp } from '../support/render-app';
-import { createTestEnvironment, EMPTY_PAGE } from '../support/test-environment';
-import { buildClient, buildLink, buildOverview, LINK_ID } from './client-fixtures';
-
-export const LINK_PATH = `/links/${LINK_ID}`;
-
-export const findButton = (name) => screen.findByRole('button', { name });
-export const pressButton = async (name) => userEvent.press(await findButton(name));
-export const toPage = (items) => ({ items, nextCursor: null });
-
-/** The parsed bodies of the `method` requests that `api` has received for `url`. */
-export function getRequestBodies(api, method, url) {
-  return api.history[method].filter((request) => request.url === url).map(({ data }) => JSON.parse(data ?? null));
-}
+import { pressButton } from '../actions';
+import { buildClient, buildLink, LINK_PATH } from '../fixtures/clients';
+import { buildOverview } from '../fixtures/overview';
+import { buildPage, EMPTY_PAGE } from '../mock-api';
+import { findButton } from '../queries';
+import { renderApp } from '../render-app';
+import { createTestEnvironment } from '../test-environment';
 
 /** A practitioner with one client, whose link takes the changes that a PATCH sends. */
 export function createClientEnvironment({ link: linkFields, overview } = {}) {
@@ -21,7 +12,7 @@ export function createClientEnvironment({ link: linkFields, overview } = {}) {
   const { api } = environment;
   let link = buildLink(linkFields);
 
-  api.onGet('/clients').reply(() => [200, toPage(link.status === 'active' ? [buildClient()] : [])]);
+  api.onGet('/clients').reply(() => [200, buildPage(link.status === 'active' ? [buildClient()] : [])]);
   api.onGet(LINK_PATH).reply(() => (link.status === 'active' ? [200, link] : [404]));
   api.onPatch(LINK_PATH).reply(({ data }) => {
     link = { ...link, ...JSON.parse(data) };

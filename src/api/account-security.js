@@ -4,7 +4,10 @@ import { useApiClient } from '@/api/api-client-context';
 import { usePagedQuery } from '@/api/paged-query';
 import { queryKeys } from '@/api/query-keys';
 
-// Someone who opens these lists is checking for an intruder, so they never rely on a recent cached copy.
+/** @typedef {import('./schema').components['schemas']['Page_AccessLogItem_']} AccessLogPage */
+/** @typedef {import('./schema').components['schemas']['Page_AuthSessionResponse_']} AuthSessionPage */
+
+// These lists are used to detect unauthorized access, so a cached copy is never treated as fresh.
 const ALWAYS_REFETCH = { refetchOnMount: 'always' };
 
 export function createReauthenticationHeaders(reauthenticationToken) {
@@ -33,6 +36,7 @@ export async function confirmAuthenticator(apiClient, { challengeToken, code }) 
   await apiClient.post('/auth/authenticator/confirm', { challengeToken, code });
 }
 
+/** @returns {import('@tanstack/react-query').UseInfiniteQueryResult<AuthSessionPage>} */
 export function useAuthSessions() {
   return usePagedQuery(queryKeys.authSessions, '/auth/sessions', ALWAYS_REFETCH);
 }
@@ -50,6 +54,7 @@ export function useRevokeAuthSession() {
   });
 }
 
+/** @returns {import('@tanstack/react-query').UseInfiniteQueryResult<AccessLogPage>} */
 export function useAccessLog() {
   return usePagedQuery(queryKeys.accessLog, '/access-log', ALWAYS_REFETCH);
 }

@@ -1,10 +1,10 @@
 import axios from 'axios';
 
-import { toApiError } from '@/api/api-error';
+import { convertAxiosError } from '@/api/api-error';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-const formatAuthorization = (accessToken) => `Bearer ${accessToken}`;
+export const formatAuthorization = (accessToken) => `Bearer ${accessToken}`;
 
 function createAxiosInstance({ apiUrl, httpAdapter }) {
   return axios.create({ baseURL: apiUrl, adapter: httpAdapter, timeout: REQUEST_TIMEOUT_MS });
@@ -17,7 +17,7 @@ function createAxiosInstance({ apiUrl, httpAdapter }) {
  */
 export function createAnonymousApiClient(transport) {
   const apiClient = createAxiosInstance(transport);
-  apiClient.interceptors.response.use(null, (error) => Promise.reject(toApiError(error)));
+  apiClient.interceptors.response.use(null, (error) => Promise.reject(convertAxiosError(error)));
   return apiClient;
 }
 
@@ -37,7 +37,7 @@ export function createApiClient(transport, { getAccessToken, refreshAccessToken 
   });
 
   apiClient.interceptors.response.use(null, async (error) => {
-    const apiError = toApiError(error);
+    const apiError = convertAxiosError(error);
     if (apiError.code !== 'unauthorized' || error.config.isRepeated) {
       throw apiError;
     }

@@ -23,8 +23,12 @@ export class ApiError extends Error {
   }
 }
 
-/** Converts an axios error. The original is not kept as `cause`, because it holds the token and the request body. */
-export function toApiError(error) {
+/**
+ * Converts an axios error. The original is not kept as `cause`, because it holds the token and the request body.
+ *
+ * @param {import('axios').AxiosError<import('./schema').components['schemas']['ErrorResponse']>} error
+ */
+export function convertAxiosError(error) {
   if (isCancel(error)) {
     return new ApiError({ code: 'cancelled' });
   }

@@ -4,6 +4,9 @@ import { useApiClient } from '@/api/api-client-context';
 import { usePagedQuery } from '@/api/paged-query';
 import { queryKeys } from '@/api/query-keys';
 
+/** @typedef {import('./schema').components['schemas']['Page_ArchivedLink_']} ArchivedLinkPage */
+
+/** @returns {import('@tanstack/react-query').UseInfiniteQueryResult<ArchivedLinkPage>} */
 export function useArchivedLinks() {
   return usePagedQuery(queryKeys.archivedLinks, '/links/archived');
 }

@@ -3,11 +3,13 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApiClient } from '@/api/api-client-context';
 import { usePagedQuery } from '@/api/paged-query';
 import { queryKeys } from '@/api/query-keys';
-import { patchQuery } from '@/sync/patch-query';
+import { patchPagedQuery } from '@/cache/patch-query';
 
 /** @typedef {import('./schema').components['schemas']['AssignmentDetail']} Assignment */
 /** @typedef {import('./schema').components['schemas']['AssignmentUpdate']} AssignmentUpdate */
+/** @typedef {import('./schema').components['schemas']['Page_AssignmentDetail_']} AssignmentPage */
 
+/** @returns {import('@tanstack/react-query').UseInfiniteQueryResult<AssignmentPage>} */
 export function useAssignments(linkId) {
   return usePagedQuery(queryKeys.assignments(linkId), `/links/${linkId}/assignments`);
 }
@@ -24,13 +26,9 @@ export function useUpdateAssignment({ id, linkId }) {
   return useMutation({
     mutationFn: async (changes) => (await apiClient.patch(`/assignments/${id}`, changes)).data,
     onSuccess: (updatedAssignment) => {
-      patchQuery(queryClient, queryKeys.assignments(linkId), (data) => ({
-        ...data,
-        pages: data.pages.map((page) => ({
-          ...page,
-          items: page.items.map((assignment) => (assignment.id === id ? updatedAssignment : assignment)),
-        })),
-      }));
+      patchPagedQuery(queryClient, queryKeys.assignments(linkId), (assignments) =>
+        assignments.map((assignment) => (assignment.id === id ? updatedAssignment : assignment)),
+      );
       queryClient.invalidateQueries({ queryKey: queryKeys.overviews(linkId) });
       queryClient.invalidateQueries({ queryKey: queryKeys.clients });
     },

@@ -1,27 +1,30 @@
-/** @typedef {import('./schema').paths['/auth/mfa']['post']['responses'][200]['content']['application/json']} TokenReply */
-/** @typedef {import('./schema').paths['/auth/login']['post']['responses'][200]['content']['application/json']} Challenge */
+/** @typedef {import('./schema').components['schemas']['ChallengeResponse']} ChallengeResponse */
+/** @typedef {import('./schema').components['schemas']['EnrollmentResponse']} EnrollmentResponse */
+/** @typedef {import('./schema').components['schemas']['SignInResponse']} SignInResponse */
+/** @typedef {import('./schema').components['schemas']['MfaResponse']} MfaResponse */
+/** @typedef {import('./schema').components['schemas']['TokenResponse']} TokenResponse */
 
-/** @returns {Promise<Challenge>} */
+/** @returns {Promise<ChallengeResponse>} */
 export async function signUp(apiClient, { email, password }) {
   return (await apiClient.post('/auth/signup', { email, password })).data;
 }
 
-/** @returns {Promise<Challenge>} */
+/** @returns {Promise<EnrollmentResponse>} */
 export async function verifyEmail(apiClient, { challengeToken, code }) {
   return (await apiClient.post('/auth/email/verify', { challengeToken, code })).data;
 }
 
-/** @returns {Promise<Challenge>} */
+/** @returns {Promise<ChallengeResponse>} */
 export async function resendEmailCode(apiClient, challengeToken) {
   return (await apiClient.post('/auth/email/resend', { challengeToken })).data;
 }
 
-/** @returns {Promise<Challenge>} It has a `totpUri` until an authenticator is enrolled. */
+/** @returns {Promise<SignInResponse>} It has a `totpUri` until an authenticator is enrolled. */
 export async function logIn(apiClient, { email, password }) {
   return (await apiClient.post('/auth/login', { email, password })).data;
 }
 
-/** @returns {Promise<Challenge>} */
+/** @returns {Promise<ChallengeResponse>} */
 export async function requestPasswordReset(apiClient, email) {
   return (await apiClient.post('/auth/password/forgot', { email })).data;
 }
@@ -30,12 +33,12 @@ export async function resetPassword(apiClient, { challengeToken, code, secondFac
   await apiClient.post('/auth/password/reset', { challengeToken, code, secondFactorCode, newPassword });
 }
 
-/** @returns {Promise<TokenReply>} */
+/** @returns {Promise<MfaResponse>} */
 export async function verifySecondFactor(apiClient, { challengeToken, code, deviceName }) {
   return (await apiClient.post('/auth/mfa', { challengeToken, code, deviceName })).data;
 }
 
-/** @returns {Promise<TokenReply>} */
+/** @returns {Promise<TokenResponse>} */
 export async function exchangeRefreshToken(apiClient, refreshToken) {
   return (await apiClient.post('/auth/refresh', { refreshToken })).data;
 }

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useApiClient } from '@/api/api-client-context';
 import { queryKeys } from '@/api/query-keys';
 
-/** @typedef {import('./schema').paths['/clients']['get']['responses'][200]['content']['application/json']['items'][number]} ClientSummary */
+/** @typedef {import('./schema').components['schemas']['ClientSummary']} ClientSummary */
 
 export function getClientsQueryOptions(apiClient) {
   return {

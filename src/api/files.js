@@ -6,9 +6,11 @@ import { queryKeys } from '@/api/query-keys';
 import { requestTransfer } from '@/api/transfer';
 
 /** @typedef {import('./schema').components['schemas']['SharedFileDetail']} SharedFile */
+/** @typedef {import('./schema').components['schemas']['Page_SharedFileDetail_']} SharedFilePage */
 
 const CONTENT_RETENTION_MS = 60_000;
 
+/** @returns {import('@tanstack/react-query').UseInfiniteQueryResult<SharedFilePage>} */
 export function useFiles(linkId) {
   return usePagedQuery(queryKeys.files(linkId), `/links/${linkId}/files`);
 }

@@ -5,7 +5,7 @@ import { invalidateClientLists } from '@/api/links';
 import { usePagedQuery } from '@/api/paged-query';
 import { queryKeys } from '@/api/query-keys';
 
-/** @typedef {import('./schema').paths['/invitations']['get']['responses'][200]['content']['application/json']} InvitationPage */
+/** @typedef {import('./schema').components['schemas']['InvitationPage']} InvitationPage */
 
 /** @returns {import('@tanstack/react-query').UseInfiniteQueryResult<InvitationPage>} */
 export function useInvitations() {

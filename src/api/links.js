@@ -2,9 +2,9 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApiClient } from '@/api/api-client-context';
 import { queryKeys } from '@/api/query-keys';
-import { patchQuery } from '@/sync/patch-query';
+import { patchQuery } from '@/cache/patch-query';
 
-/** @typedef {import('./schema').paths['/links/{link_id}']['get']['responses'][200]['content']['application/json']} ClientLink */
+/** @typedef {import('./schema').components['schemas']['LinkDetail']} ClientLink */
 
 const getArchiveMutationKey = (linkId) => ['archive-link', linkId];
 

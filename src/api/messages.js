@@ -4,12 +4,14 @@ import { useEffect } from 'react';
 import { useApiClient } from '@/api/api-client-context';
 import { getCachedClient } from '@/api/clients';
 import { queryKeys } from '@/api/query-keys';
+import { patchQuery } from '@/cache/patch-query';
 import { getLastContiguousSequence, mergeMessages } from '@/chat/thread';
-import { patchQuery } from '@/sync/patch-query';
+
+/** @typedef {import('./schema').components['schemas']['MessageDetail']} Message */
 
 const PAGE_SIZE = 50;
 
-/** @returns {Promise<import('@/chat/thread').Message[]>} */
+/** @returns {Promise<Message[]>} */
 async function fetchMessagePage(apiClient, channelId, range) {
   const { data } = await apiClient.get(`/channels/${channelId}/messages`, { params: { ...range, limit: PAGE_SIZE } });
   return data.items;

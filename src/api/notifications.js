@@ -4,7 +4,7 @@ import { useApiClient } from '@/api/api-client-context';
 import { usePagedQuery } from '@/api/paged-query';
 import { queryKeys } from '@/api/query-keys';
 
-/** @typedef {import('./schema').paths['/notifications']['get']['responses'][200]['content']['application/json']} NotificationPage */
+/** @typedef {import('./schema').components['schemas']['NotificationPage']} NotificationPage */
 
 /** @returns {import('@tanstack/react-query').UseInfiniteQueryResult<NotificationPage>} */
 export function useNotifications() {

@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useApiClient } from '@/api/api-client-context';
 import { queryKeys } from '@/api/query-keys';
 
-/** @typedef {import('./schema').paths['/links/{link_id}/overview']['get']['responses'][200]['content']['application/json']} Overview */
-/** @typedef {import('./schema').paths['/links/{link_id}/mood']['get']['responses'][200]['content']['application/json']} MoodHistory */
+/** @typedef {import('./schema').components['schemas']['Overview']} Overview */
+/** @typedef {import('./schema').components['schemas']['MoodHistory']} MoodHistory */
 
 /** With a null `endDate`, the server chooses the window from the next session. */
 export function getOverviewQueryOptions(apiClient, linkId, endDate = null) {

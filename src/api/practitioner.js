@@ -3,7 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApiClient } from '@/api/api-client-context';
 import { queryKeys } from '@/api/query-keys';
 
-/** @typedef {import('./schema').paths['/me']['get']['responses'][200]['content']['application/json']} Practitioner */
+/** @typedef {import('./schema').components['schemas']['PractitionerResponse']} Practitioner */
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Practitioner>} */
 export function usePractitioner() {

@@ -3,10 +3,10 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApiClient } from '@/api/api-client-context';
 import { usePagedQuery } from '@/api/paged-query';
 import { queryKeys } from '@/api/query-keys';
-import { patchQuery } from '@/sync/patch-query';
+import { patchPagedQuery, patchQuery } from '@/cache/patch-query';
 
-/** @typedef {import('./schema').paths['/links/{link_id}/responses']['get']['responses'][200]['content']['application/json']} ResponsePage */
-/** @typedef {import('./schema').paths['/responses/{response_id}']['get']['responses'][200]['content']['application/json']} ResponseDetail */
+/** @typedef {import('./schema').components['schemas']['Page_ResponseSummary_']} ResponsePage */
+/** @typedef {import('./schema').components['schemas']['ResponseDetail']} ResponseDetail */
 
 /** @returns {import('@tanstack/react-query').UseInfiniteQueryResult<ResponsePage>} */
 export function useResponses(linkId) {
@@ -33,10 +33,7 @@ export function useMarkResponseSeen(linkId, responseId) {
     onSuccess: () => {
       patchQuery(queryClient, queryKeys.response(linkId, responseId), markSeen);
       // An invalidation would refetch every loaded page.
-      patchQuery(queryClient, queryKeys.responses(linkId), (data) => ({
-        ...data,
-        pages: data.pages.map((page) => ({ ...page, items: page.items.map(markSeen) })),
-      }));
+      patchPagedQuery(queryClient, queryKeys.responses(linkId), (responses) => responses.map(markSeen));
       for (const queryKey of [queryKeys.link(linkId), queryKeys.overviews(linkId), queryKeys.notifications]) {
         queryClient.invalidateQueries({ queryKey });
       }

@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApiClient } from '@/api/api-client-context';
 import { queryKeys } from '@/api/query-keys';
-import { patchQuery } from '@/sync/patch-query';
+import { patchQuery } from '@/cache/patch-query';
 
 /** @typedef {import('./schema').components['schemas']['TemplateDetail']} Template */
 /** @typedef {import('./schema').components['schemas']['TemplateContent']} TemplateContent */

@@ -35,8 +35,3 @@ export function listTimeZones(selectedTimeZone) {
     .sort((first, second) => (getTimeZoneCity(first) < getTimeZoneCity(second) ? -1 : 1));
   return [...new Set([selectedTimeZone, ...COMMON_ZONES, ...countryZones].filter(Boolean))];
 }
-
-/** A device can report an offset such as `GMT+02:00`, which names no zone. */
-export function isKnownTimeZone(timeZone) {
-  return moment.tz.zone(timeZone) !== null;
-}

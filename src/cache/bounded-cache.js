@@ -1,7 +1,7 @@
 import { parseEntry, serializeEntry } from '@/cache/cache-entry';
 
 // Lengths are in characters of JSON. Every entry is decrypted at launch, so these also bound the launch time.
-export const CACHE_LIMITS = { maxEntryCount: 300, maxEntryLength: 400_000, maxTotalLength: 1_500_000 };
+const CACHE_LIMITS = { maxEntryCount: 300, maxEntryLength: 400_000, maxTotalLength: 1_500_000 };
 
 // The profile and the top-level lists have one-part keys. An offline launch needs them most.
 const isTopLevel = ({ queryKey }) => queryKey.length === 1;

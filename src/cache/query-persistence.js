@@ -1,7 +1,7 @@
 import { createBoundedCache } from '@/cache/bounded-cache';
 import { getEntryKey, toEntry } from '@/cache/cache-entry';
 
-export const WRITE_INTERVAL_MS = 1_000;
+const WRITE_INTERVAL_MS = 1_000;
 
 const isPersistable = (query) => query.meta?.persist !== false;
 const changesData = (event) =>
@@ -43,7 +43,7 @@ export async function startQueryPersistence(queryClient, storage) {
 
   async function flush() {
     for (const query of takeChangedQueries()) {
-      // A full disk costs only the offline copy, and must not disturb the screen that loaded the data.
+      // A failed write loses only the offline copy, and must not affect the screen that loaded the data.
       await writeQuery(query).catch(() => {});
     }
   }

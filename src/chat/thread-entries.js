@@ -1,6 +1,6 @@
 import { isReadByRecipient } from '@/chat/thread';
 
-/** @typedef {import('@/chat/thread').Message | import('@/store/outbox-slice').OutboxItem} ThreadEntry */
+/** @typedef {import('@/api/messages').Message | import('@/store/outbox-slice').OutboxItem} ThreadEntry */
 
 /**
  * Returns the unsent items and the stored messages, newest first. A message that is in both appears once.

@@ -3,7 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 // A thread is the cached part of a channel: its messages in ascending `sequence`. The server numbers a channel's
 // messages from 1 without gaps.
 
-/** @typedef {import('@/api/schema').components['schemas']['MessageDetail']} Message */
+/** @typedef {import('@/api/messages').Message} Message */
 
 /**
  * Returns the union of both lists. An unchanged message keeps its identity, so its row does not re-render.

@@ -5,12 +5,13 @@ import { DateFormatterContext } from '@/hooks/use-date-formatter';
 import { usePeriodicRender } from '@/hooks/use-periodic-render';
 import { useServices } from '@/services/services-context';
 import { createDateFormatter } from '@/utils/date-formatter';
-import { getToday } from '@/utils/dates';
+import { getToday, isKnownTimeZone } from '@/utils/dates';
 
 /** Reads the profile once for all users of `useDateFormatter`. A row that read it would refetch it on mounting. */
 export function DateFormatterProvider({ children }) {
   const { locale } = useServices();
-  const timeZone = usePractitioner().data?.timeZone ?? locale.getTimeZone();
+  const deviceTimeZone = locale.getTimeZone();
+  const timeZone = usePractitioner().data?.timeZone ?? (isKnownTimeZone(deviceTimeZone) ? deviceTimeZone : 'UTC');
   const uses24HourClock = locale.uses24HourClock();
   const today = getToday(timeZone);
   // The value changes at midnight, which renders every "Today" and "Yesterday" again.

@@ -32,7 +32,7 @@ export function QueryList({
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const rows = useMemo(
-    () => flattenSections(sections, getItemKey, hasSeparateCards),
+    () => buildListRows(sections, getItemKey, hasSeparateCards),
     [sections, getItemKey, hasSeparateCards],
   );
   const hasData = query.data !== undefined;
@@ -90,7 +90,7 @@ export function QueryList({
   );
 }
 
-function flattenSections(sections, getItemKey, hasSeparateCards) {
+function buildListRows(sections, getItemKey, hasSeparateCards) {
   return sections.flatMap(({ title, items }) => {
     const itemRows = items.map((item, index) => ({
       key: getItemKey(item),

@@ -12,7 +12,7 @@ import { RADIUS, SPACING } from '@/theme/tokens';
 import { useIsMotionReduced } from '@/theme/use-is-motion-reduced';
 
 const ENTRY_OFFSET = 320;
-const DISMISS_DISTANCE = 80;
+const MIN_CLOSING_DRAG_DISTANCE = 80;
 const SLIDE_DURATION_MS = 220;
 
 /**
@@ -46,7 +46,7 @@ function SheetPanel({ title, header, footer, isScrollable = true, contentStyle, 
         onPanResponderRelease: (_, { dy }) => {
           // `onDismiss` can keep the sheet open.
           slideIntoView(offset);
-          if (dy > DISMISS_DISTANCE) {
+          if (dy > MIN_CLOSING_DRAG_DISTANCE) {
             onDismiss();
           }
         },

@@ -1,9 +1,9 @@
 import { string } from 'yup';
 
 import { i18n } from '@/i18n';
-import { countCodePoints } from '@/utils/text';
+import { collapseWhitespace, countCodePoints } from '@/utils/text';
 
-export const NAME_LIMIT = 60;
+const NAME_LIMIT = 60;
 export const PASSWORD_MIN_LENGTH = 12;
 const PASSWORD_MAX_LENGTH = 128;
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
@@ -22,7 +22,7 @@ export function createTextRule(limit) {
 }
 
 export function createNameRule() {
-  return createTextRule(NAME_LIMIT).required(i18n.t('common.validation.nameRequired'));
+  return createTextRule(NAME_LIMIT).transform(collapseWhitespace).required(i18n.t('common.validation.nameRequired'));
 }
 
 export function createEmailRule() {

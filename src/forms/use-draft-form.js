@@ -1,32 +1,34 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
+import { useStore } from 'react-redux';
 
-import { useFormDraft } from '@/sync/use-form-draft';
+import { draftCleared, draftUpdated, selectDraft } from '@/store/drafts-slice';
 
-import { useDiscardGuard } from './use-discard-guard';
 import { useValidatedForm } from './use-validated-form';
 
 /**
- * A validated form whose input is kept under `draftKey`, on a screen that asks before discarding it. After a save, call
- * `finishEditing` and then navigate.
+ * A validated form whose input is kept under `draftKey` across a restart or a session expiry, so its values must be JSON
+ * and hold no password. Call `clearDraft` after a save or a discard.
  */
-export function useDraftForm(draftKey, schema, defaultValues) {
-  const navigation = useNavigation();
+export function useDraftForm({ draftKey, schema, defaultValues }) {
   const form = useValidatedForm(schema, defaultValues);
-  const { isDirty } = form.formState;
-  const { clearDraft } = useFormDraft(draftKey, form);
-  const { allowLeaving } = useDiscardGuard(isDirty, clearDraft);
+  const { getValues, reset, watch } = form;
+  const store = useStore();
 
-  // A change that was reverted leaves a draft behind, whose values would replace newer defaults on the next visit.
-  useEffect(
-    () => (isDirty ? undefined : navigation.addListener('beforeRemove', clearDraft)),
-    [clearDraft, isDirty, navigation],
-  );
+  useEffect(() => {
+    const draft = selectDraft(store.getState(), draftKey);
+    if (draft) {
+      reset({ ...getValues(), ...draft }, { keepDefaultValues: true });
+    }
+    // `name` is absent for a reset, which is not the user's input.
+    const subscription = watch((values, { name }) => {
+      if (name) {
+        // The store freezes what it holds, and the form goes on mutating nested values.
+        store.dispatch(draftUpdated({ draftKey, values: JSON.parse(JSON.stringify(values)) }));
+      }
+    });
+    return () => subscription.unsubscribe();
+  }, [draftKey, getValues, reset, store, watch]);
 
-  function finishEditing() {
-    clearDraft();
-    allowLeaving();
-  }
-
-  return { form, finishEditing };
+  const clearDraft = useCallback(() => store.dispatch(draftCleared(draftKey)), [draftKey, store]);
+  return { form, clearDraft };
 }

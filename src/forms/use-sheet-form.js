@@ -1,11 +1,8 @@
-import { useFormDraft } from '@/sync/use-form-draft';
+import { useDraftForm } from './use-draft-form';
 
-import { useValidatedForm } from './use-validated-form';
-
-/** A validated form for a `FormSheet`. Its input is kept under `draftKey` until `closeSheet`, which calls `onClose`. */
-export function useSheetForm({ draftKey, schema, defaultValues, onClose }) {
-  const form = useValidatedForm(schema, defaultValues);
-  const { clearDraft } = useFormDraft(draftKey, form);
+/** A `useDraftForm` in a `FormSheet`. `closeSheet` clears the draft and calls `onClose`. */
+export function useSheetForm({ onClose, ...formOptions }) {
+  const { form, clearDraft } = useDraftForm(formOptions);
 
   function closeSheet() {
     clearDraft();

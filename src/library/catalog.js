@@ -1,5 +1,5 @@
 import { i18n } from '@/i18n';
-import { joinDetails, matchesSearch } from '@/utils/text';
+import { containsSearchWords, joinDetails } from '@/utils/text';
 
 export const CATEGORIES = ['emotion_tracking', 'open_journal', 'thought_reframing', 'gratitude', 'alliance', 'other'];
 export const MODALITIES = ['CBT', 'DBT', 'ACT', 'general'];
@@ -42,6 +42,6 @@ function matchesFilters({ title, purpose, measure, category, modality }, filters
   return (
     (!filters.category || filters.category === category) &&
     (filters.modalities.length === 0 || filters.modalities.includes(modality)) &&
-    matchesSearch(searchableText, filters.searchText)
+    containsSearchWords(searchableText, filters.searchText)
   );
 }

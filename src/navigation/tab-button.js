@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CountBadge } from '@/components/count-badge';
 import { Icon } from '@/components/icon';
+import { NumericBadge } from '@/components/numeric-badge';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { SPACING } from '@/theme/tokens';
@@ -26,7 +26,7 @@ export function TabButton({ label, icon, badgeCount, isSelected, onPress }) {
     >
       <View style={styles.icon}>
         <Icon color={color} name={isSelected ? icon : `${icon}-outline`} size={24} />
-        <CountBadge count={badgeCount} style={styles.badge} />
+        <NumericBadge count={badgeCount} style={styles.badge} />
       </View>
       <Text
         adjustsFontSizeToFit

@@ -8,7 +8,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsAppActive } from '@/security/use-is-app-active';
 import { useServices } from '@/services/services-context';
 
-import { openNotificationSource } from './open-source';
+import { openNotificationSource } from './open-notification-source';
 import { usePushStatus } from './use-push-status';
 
 /** Connects the push service to the server, the notification list and the navigator. */

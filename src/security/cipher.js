@@ -3,7 +3,7 @@ import { concatBytes, managedNonce, randomBytes } from '@noble/ciphers/utils.js'
 import { base64, utf8 } from '@scure/base';
 
 // Encryption runs on the JavaScript thread, so a long text is split and the event loop runs between its chunks.
-export const MAX_CHUNK_BYTES = 96_000;
+const MAX_CHUNK_BYTES = 96_000;
 const CHUNK_SEPARATOR = '.';
 const KEY_BYTES = 32;
 

@@ -6,7 +6,7 @@ import { selectLockReason } from '@/store/lock-slice';
 
 /**
  * Calls the async `authenticate` when the user opens the locked app, and returns the function that calls it on request.
- * It stays silent after an idle lock, when nobody may be there, and after a state change that the prompt itself can
+ * It does not prompt after an idle lock, when the user may be absent, or after a state change that the prompt itself can
  * cause: `inactive` on iOS, and `background` where Android shows the prompt in an activity of its own.
  */
 export function useBiometricPrompt({ isAvailable, authenticate }) {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
-function leaveApp() {
+function exitApp() {
   BackHandler.exitApp();
   return true;
 }
@@ -10,7 +10,7 @@ function leaveApp() {
 export function useBlockHiddenInput() {
   useEffect(() => {
     Keyboard.dismiss();
-    const subscription = Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', leaveApp) : null;
+    const subscription = Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', exitApp) : null;
     return () => subscription?.remove();
   }, []);
 }

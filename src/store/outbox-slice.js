@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 /**
  * @typedef {object} OutboxItem
  * @property {string} id Also the message id or the `Idempotency-Key`, so that a retry never duplicates.
- * @property {'message' | 'assignment' | 'cancellation'} kind A cancellation undoes an assignment that may have left.
+ * @property {'message' | 'assignment' | 'cancellation'} kind A cancellation undoes an assignment that may have been sent.
  * @property {string} linkId
  * @property {'queued' | 'sending' | 'failed'} status
  * @property {string | null} errorCode Set while `status` is `failed`.

@@ -1,8 +1,8 @@
 import { getCachedClient } from '@/api/clients';
 import { invalidateClientLists, isArchivedOnThisDevice } from '@/api/links';
 import { queryKeys } from '@/api/query-keys';
+import { patchPagedQuery, patchQuery } from '@/cache/patch-query';
 import { applyReadReceipt, hasGap, mergeMessages, removeAttachment } from '@/chat/thread';
-import { patchQuery } from '@/sync/patch-query';
 
 /**
  * Returns the functions that bring the query cache up to date after a socket event or a sent outbox item.
@@ -15,7 +15,7 @@ export function createCacheUpdates(queryClient, accountId) {
     keys.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
   }
 
-  // A reply that is on its way can predate the change and would overwrite it, so that fetch is restarted.
+  // A reply that is in flight can predate the change and would overwrite it, so that fetch is restarted.
   function patchAndRestartFetch(queryKey, update) {
     patchQuery(queryClient, queryKey, update);
     queryClient.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
@@ -23,12 +23,12 @@ export function createCacheUpdates(queryClient, accountId) {
 
   function updateUnreadCount(linkId, getCount, clientChanges) {
     const hasUnreadMessages = () => getCachedClient(queryClient, linkId)?.unreadMessageCount > 0;
-    const withNewCount = (record) => ({ ...record, unreadMessageCount: getCount(record.unreadMessageCount) });
+    const applyNewCount = (record) => ({ ...record, unreadMessageCount: getCount(record.unreadMessageCount) });
     const hadUnreadMessages = hasUnreadMessages();
 
-    patchAndRestartFetch(queryKeys.link(linkId), withNewCount);
+    patchAndRestartFetch(queryKeys.link(linkId), applyNewCount);
     patchAndRestartFetch(queryKeys.clients, (clients) =>
-      clients.map((client) => (client.linkId === linkId ? { ...withNewCount(client), ...clientChanges } : client)),
+      clients.map((client) => (client.linkId === linkId ? { ...applyNewCount(client), ...clientChanges } : client)),
     );
     // The server's triage order depends on whether a client has unread messages.
     if (hasUnreadMessages() !== hadUnreadMessages) {
@@ -55,13 +55,10 @@ export function createCacheUpdates(queryClient, accountId) {
 
   function saveAssignment(assignment) {
     const { id, linkId } = assignment;
-    patchQuery(queryClient, queryKeys.assignments(linkId), (data) => ({
-      ...data,
-      pages: data.pages.map((page, index) => {
-        const otherItems = page.items.filter((item) => item.id !== id);
-        return { ...page, items: index === 0 ? [assignment, ...otherItems] : otherItems };
-      }),
-    }));
+    patchPagedQuery(queryClient, queryKeys.assignments(linkId), (items, pageIndex) => {
+      const otherItems = items.filter((item) => item.id !== id);
+      return pageIndex === 0 ? [assignment, ...otherItems] : otherItems;
+    });
     invalidateQueries(queryKeys.assignments(linkId), queryKeys.overviews(linkId), queryKeys.templates);
   }
 

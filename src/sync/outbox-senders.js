@@ -25,7 +25,7 @@ export function createOutboxSenders({ apiClient, connection, isOnline }) {
     return data;
   }
 
-  // Repeating the request yields the assignment's id even when the first reply was lost or is still on its way.
+  // Repeating the request yields the assignment's id even when the first reply was lost or is still in flight.
   async function sendCancellation({ payload }) {
     const assignment = await sendAssignment({ id: payload.idempotencyKey, payload });
     if (assignment.status === 'cancelled') {

@@ -4,7 +4,7 @@ import { itemAdded, itemRemoved, itemRequeued, selectOutboxItem } from '@/store/
 
 /** Returns the commands that screens use. They only change the store; the outbox processor does the sending. */
 export function createOutbox(store) {
-  // Undo stays on offer after a sent item has left the store.
+  // Undo remains available after a sent item is removed from the store.
   const assignmentItemsById = new Map();
 
   function enqueueItem(kind, linkId, payload) {
@@ -42,7 +42,7 @@ export function createOutbox(store) {
       return item.id;
     },
 
-    /** Deletes the item if it has not left the device; otherwise queues its cancellation on the server. */
+    /** Deletes the item if the server cannot hold it; otherwise queues its cancellation on the server. */
     undoAssignment(itemId) {
       const unsentItem = selectOutboxItem(store.getState(), itemId);
       const assignmentItem = unsentItem ?? assignmentItemsById.get(itemId);

@@ -1,9 +1,9 @@
 import { i18n } from '@/i18n';
+import { DAYS_PER_WEEK } from '@/utils/dates';
 
 import { countDaysBetween, DATE_FORMAT, getToday, moment, TIME_FORMAT } from './dates';
 
 const NAMED_DAY_KEYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
-const DAYS_PER_WEEK = 7;
 const MAX_DAY_COUNT_WITHOUT_YEAR = 180;
 
 /** An `instant` is an ISO datetime or epoch milliseconds and is shown in `timeZone`. A `date` is `YYYY-MM-DD`. */

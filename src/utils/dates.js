@@ -4,6 +4,7 @@ export { moment };
 
 export const DATE_FORMAT = 'YYYY-MM-DD';
 export const TIME_FORMAT = 'HH:mm';
+export const DAYS_PER_WEEK = 7;
 
 export function getToday(timeZone) {
   return moment.tz(timeZone).format(DATE_FORMAT);
@@ -20,4 +21,9 @@ export function countDaysBetween(startDate, endDate) {
 /** Turns `America/New_York` into `New York`. */
 export function getTimeZoneCity(timeZone) {
   return timeZone.split('/').at(-1).replaceAll('_', ' ');
+}
+
+/** A device can report an offset such as `GMT+02:00`, which names no zone. */
+export function isKnownTimeZone(timeZone) {
+  return moment.tz.zone(timeZone) !== null;
 }

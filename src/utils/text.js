@@ -10,6 +10,11 @@ export function countCodePoints(text) {
   return [...text].length;
 }
 
+/** The server refuses control characters in single-line text, and pasted text can contain tabs. */
+export function collapseWhitespace(text) {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
 function splitName(name) {
   const words = name.trim().split(/\s+/);
 
@@ -40,7 +45,7 @@ function foldText(text) {
 }
 
 /** Whether `text` contains every word of `searchText`, ignoring case, accents and apostrophes. */
-export function matchesSearch(text, searchText) {
+export function containsSearchWords(text, searchText) {
   const foldedText = foldText(text);
 
   return foldText(searchText)

@@ -1,4 +1,4 @@
-import { countCodePoints, getFirstName, getInitials, keepDetailsUnbroken, matchesSearch } from '@/utils/text';
+import { containsSearchWords, countCodePoints, getFirstName, getInitials, keepDetailsUnbroken } from '@/utils/text';
 
 test.each([
   ['Tomás Ferreira', 'TOMAS'],
@@ -7,11 +7,11 @@ test.each([
   ['Aisha O’Brien', "o'brien "],
   ['测试', '测'],
 ])('%s matches the search %s', (text, searchText) => {
-  expect(matchesSearch(text, searchText)).toBe(true);
+  expect(containsSearchWords(text, searchText)).toBe(true);
 });
 
 test('a search needs every word to match', () => {
-  expect(matchesSearch('Maya Okafor', 'maya reyes')).toBe(false);
+  expect(containsSearchWords('Maya Okafor', 'maya reyes')).toBe(false);
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { describeAssignment } from '@/activities/schedule-text';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { usePeriodicRender } from '@/hooks/use-periodic-render';
 
-import { ActivityCard } from './activity-card';
+import { AssignmentCardLayout } from './assignment-card-layout';
 import { AssignmentMenu } from './assignment-menu';
 import { SlotStrip } from './slot-strip';
 
@@ -26,7 +26,7 @@ export function AssignmentCard({ assignment, clientFirstName, today }) {
   usePeriodicRender();
 
   return (
-    <ActivityCard
+    <AssignmentCardLayout
       accessory={
         isRunning(assignment) ? <AssignmentMenu assignment={assignment} clientFirstName={clientFirstName} /> : null
       }
@@ -38,6 +38,6 @@ export function AssignmentCard({ assignment, clientFirstName, today }) {
       title={title}
     >
       {hasSlotStrip ? <SlotStrip slots={recentSlots} today={today} /> : null}
-    </ActivityCard>
+    </AssignmentCardLayout>
   );
 }

@@ -6,10 +6,9 @@ import { Text } from '@/components/text';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { RADIUS, SPACING } from '@/theme/tokens';
-import { countDaysBetween, moment } from '@/utils/dates';
+import { countDaysBetween, DAYS_PER_WEEK, moment } from '@/utils/dates';
 
 const MAX_SLOT_COUNT = 7;
-const DAYS_PER_WEEK = 7;
 const MARKER_SIZE = 30;
 const ICONS_BY_STATUS = {
   completed: { name: 'check', color: 'onPrimary' },

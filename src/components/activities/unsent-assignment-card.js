@@ -13,7 +13,7 @@ import { useOutbox } from '@/sync/use-outbox';
 import { SPACING } from '@/theme/tokens';
 import { joinDetails } from '@/utils/text';
 
-import { ActivityCard } from './activity-card';
+import { AssignmentCardLayout } from './assignment-card-layout';
 
 const CHIPS_BY_STATUS = {
   queued: { icon: 'clock-outline' },
@@ -39,14 +39,14 @@ export function UnsentAssignmentCard({ outboxItem: { id, status, errorCode, payl
       isDestructive: true,
     });
 
-    // A queued item can leave while the dialog is open. Unlike `deleteItem`, this then cancels it on the server.
+    // A queued item can be sent while the dialog is open. Unlike `deleteItem`, this then cancels it on the server.
     if (isConfirmed) {
       undoAssignment(id);
     }
   }
 
   return (
-    <ActivityCard
+    <AssignmentCardLayout
       accessory={
         isQueued ? (
           <IconButton
@@ -76,7 +76,7 @@ export function UnsentAssignmentCard({ outboxItem: { id, status, errorCode, payl
           </View>
         </>
       ) : null}
-    </ActivityCard>
+    </AssignmentCardLayout>
   );
 }
 

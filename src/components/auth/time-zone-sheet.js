@@ -12,7 +12,7 @@ import { useServices } from '@/services/services-context';
 import { SPACING } from '@/theme/tokens';
 import { createDateFormatter } from '@/utils/date-formatter';
 import { getTimeZoneCity } from '@/utils/dates';
-import { joinDetails, matchesSearch } from '@/utils/text';
+import { containsSearchWords, joinDetails } from '@/utils/text';
 
 export function TimeZoneSheet({ selectedTimeZone, onSelect, onDismiss }) {
   const { t } = useTranslation();
@@ -59,7 +59,7 @@ function TimeZoneList({ selectedTimeZone, onSelect }) {
     <>
       <SearchField label={t('auth.timeZone.search')} value={searchText} onChangeText={setSearchText} />
       <FlatList
-        data={options.filter(({ city, region }) => matchesSearch(`${city} ${region}`, searchText))}
+        data={options.filter(({ city, region }) => containsSearchWords(`${city} ${region}`, searchText))}
         keyboardShouldPersistTaps="handled"
         keyExtractor={({ timeZone }) => timeZone}
         ListEmptyComponent={

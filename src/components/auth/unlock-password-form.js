@@ -2,15 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { usePasswordForm } from '@/auth/use-password-form';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { ErrorNotice } from '@/components/error-notice';
 import { PasswordField } from '@/forms/password-field';
+import { SubmitControls } from '@/forms/submit-controls';
 import { SPACING } from '@/theme/tokens';
 
 export function UnlockPasswordForm({ autoFocus, onSubmit }) {
   const { t } = useTranslation();
-  const { control, submit, isPending, error } = usePasswordForm(onSubmit);
+  const { control, ...submission } = usePasswordForm(onSubmit);
 
   return (
     <Card style={styles.card}>
@@ -20,10 +19,9 @@ export function UnlockPasswordForm({ autoFocus, onSubmit }) {
         enterKeyHint="go"
         label={t('auth.password')}
         name="password"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
-      <ErrorNotice error={error} onRetry={submit} />
-      <Button isLoading={isPending} label={t('lock.unlock')} onPress={submit} />
+      <SubmitControls label={t('lock.unlock')} submission={submission} />
     </Card>
   );
 }

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { useUpdateLink } from '@/api/links';
-import { Button } from '@/components/button';
-import { ErrorNotice } from '@/components/error-notice';
 import { FormSheet } from '@/forms/form-sheet';
 import { createNameRule } from '@/forms/rules';
+import { SubmitControls } from '@/forms/submit-controls';
 import { TextField } from '@/forms/text-field';
 import { useFormSubmission } from '@/forms/use-form-submission';
 import { useSheetForm } from '@/forms/use-sheet-form';
@@ -24,7 +23,7 @@ export function RenameSheet({ link, onClose }) {
     onClose,
   });
 
-  const { submit, isPending, error } = useFormSubmission(form, async (changes) => {
+  const submission = useFormSubmission(form, async (changes) => {
     const { displayName } = await updateLink.mutateAsync(changes);
 
     closeSheet();
@@ -33,12 +32,7 @@ export function RenameSheet({ link, onClose }) {
 
   return (
     <FormSheet
-      footer={
-        <>
-          <ErrorNotice error={error} onRetry={submit} />
-          <Button isLoading={isPending} label={t('common.save')} onPress={submit} />
-        </>
-      }
+      footer={<SubmitControls label={t('common.save')} submission={submission} />}
       isDirty={form.formState.isDirty}
       title={t('clients.rename.title')}
       onClose={closeSheet}
@@ -52,7 +46,7 @@ export function RenameSheet({ link, onClose }) {
         hint={t('clients.rename.hint')}
         label={t('clients.rename.label')}
         name="displayName"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
     </FormSheet>
   );

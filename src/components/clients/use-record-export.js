@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { createReauthenticationHeaders } from '@/api/account-security';
+import { formatAuthorization } from '@/api/api-client';
 import { ApiError } from '@/api/api-error';
 import { useAuth } from '@/auth/auth-context';
+import { useAppState } from '@/hooks/use-app-state';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useReauthentication } from '@/security/use-reauthentication';
 import { useServices } from '@/services/services-context';
@@ -33,17 +35,19 @@ export function useRecordExport(link, { onEnd }) {
   const { showMessage } = useSnackbar();
   const { today } = useDateFormatter();
   const isLocked = useSelector(selectIsLocked);
+  const isInBackground = useAppState() === 'background';
   const [state, setState] = useState(IDLE_STATE);
   const abortControllerRef = useRef(null);
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  // The share sheet would open above the lock screen and hand the record to whoever holds the phone.
+  // The share sheet would open above the lock screen and hand the record to whoever holds the phone. After a
+  // return from the background, the download can end before the lock is applied.
   useEffect(() => {
-    if (isLocked) {
+    if (isLocked || isInBackground) {
       abortControllerRef.current?.abort();
     }
-  }, [isLocked]);
+  }, [isInBackground, isLocked]);
 
   function endExport() {
     abortControllerRef.current?.abort();
@@ -58,7 +62,10 @@ export function useRecordExport(link, { onEnd }) {
 
     return share.shareDownload({
       url: `${transport.apiUrl}/links/${link.id}/export`,
-      headers: { Authorization: `Bearer ${accessToken}`, ...createReauthenticationHeaders(reauthenticationToken) },
+      headers: {
+        Authorization: formatAuthorization(accessToken),
+        ...createReauthenticationHeaders(reauthenticationToken),
+      },
       fileName: t('clients.export.fileName', { name: link.displayName, date: today }),
       mimeType: 'application/zip',
       signal,

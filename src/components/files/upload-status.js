@@ -39,8 +39,8 @@ function UploadProgress({ upload, onCancel }) {
         <Text numberOfLines={1} variant="note">
           {label}
         </Text>
-        <View style={styles.track}>
-          <View style={[styles.fill, { width: `${percent}%` }]} />
+        <View style={styles.progressTrack}>
+          <View style={[styles.progressBar, { width: `${percent}%` }]} />
         </View>
       </View>
       <IconButton icon="close" label={t('files.cancelUpload')} onPress={onCancel} />
@@ -80,6 +80,6 @@ function UploadError({ error, onDismiss }) {
 const useStyles = createStyleHook((colors) => ({
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
   progress: { flex: 1, gap: 6 },
-  track: { backgroundColor: colors.neutralTint, borderRadius: RADIUS.pill, height: 6, overflow: 'hidden' },
-  fill: { backgroundColor: colors.primary, height: 6 },
+  progressTrack: { backgroundColor: colors.neutralTint, borderRadius: RADIUS.pill, height: 6, overflow: 'hidden' },
+  progressBar: { backgroundColor: colors.primary, height: 6 },
 }));

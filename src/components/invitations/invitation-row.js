@@ -4,7 +4,7 @@ import { Avatar } from '@/components/avatar';
 import { Text } from '@/components/text';
 import { SPACING } from '@/theme/tokens';
 
-import { InvitationActions } from './invitation-actions';
+import { InvitationButtons } from './invitation-buttons';
 import { InvitationStatusChip } from './invitation-status-chip';
 
 export function InvitationRow({ invitation }) {
@@ -22,7 +22,7 @@ export function InvitationRow({ invitation }) {
           </View>
         </View>
       </View>
-      <InvitationActions invitation={invitation} />
+      <InvitationButtons invitation={invitation} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { CountBadge } from '@/components/count-badge';
 import { Icon } from '@/components/icon';
+import { NumericBadge } from '@/components/numeric-badge';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { createStyleHook } from '@/theme/create-style-hook';
@@ -33,7 +33,7 @@ export function InvitationsBanner({ page, onPress }) {
       <Text color="primary" style={styles.title} variant="bodyMedium">
         {title}
       </Text>
-      <CountBadge count={count} style={styles.badge} tone="primary" />
+      <NumericBadge count={count} style={styles.badge} tone="primary" />
       <Icon color="primary" name="chevron-right" />
     </Touchable>
   );

@@ -8,13 +8,13 @@ import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { SearchField } from '@/components/search-field';
 import { SPACING } from '@/theme/tokens';
-import { matchesSearch } from '@/utils/text';
+import { containsSearchWords } from '@/utils/text';
 
 export function ClientChecklist({ clients, selectedLinkIds, onToggle }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const matches = clients
-    .filter(({ displayName }) => matchesSearch(displayName, searchText))
+    .filter(({ displayName }) => containsSearchWords(displayName, searchText))
     .sort((first, second) => first.displayName.localeCompare(second.displayName));
 
   function renderClient({ item: { linkId, displayName } }) {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsClientTyping } from '@/chat/use-typing';
+import { useIsClientTyping } from '@/chat/use-is-client-typing';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { useIsOnline } from '@/hooks/use-is-online';

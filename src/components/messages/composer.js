@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useMessageDraft } from '@/chat/use-message-draft';
-import { useReportTyping } from '@/chat/use-typing';
+import { useReportTyping } from '@/chat/use-report-typing';
 import { BottomBar } from '@/components/bottom-bar';
-import { AttachmentSheet } from '@/components/files/attachment-sheet';
+import { FileSourceSheet } from '@/components/files/file-source-sheet';
 import { UploadStatus } from '@/components/files/upload-status';
 import { IconButton } from '@/components/icon-button';
 import { Input } from '@/components/input';
@@ -81,7 +81,7 @@ export function Composer({ link, inputRef }) {
           onPress={sendDraft}
         />
       </View>
-      {isSheetOpen ? <AttachmentSheet onDismiss={() => setIsSheetOpen(false)} onSelect={attachFile} /> : null}
+      {isSheetOpen ? <FileSourceSheet onDismiss={() => setIsSheetOpen(false)} onSelect={attachFile} /> : null}
     </BottomBar>
   );
 }

@@ -8,7 +8,7 @@ import { ROUTES } from '@/navigation/routes';
 import { useSnackbar } from '@/toast/use-snackbar';
 import { getFirstName } from '@/utils/text';
 
-/** Takes the composer's place, and leads to the switch that is off. */
+/** Replaces the composer, and leads to the switch that is off. */
 export function MessagingOffNote({ link, isOffForAllClients }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

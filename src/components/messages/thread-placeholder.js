@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/theme/tokens';
 
-/** Takes the message list's place. A skeleton rests at the bottom, where the messages will appear. */
+/** Replaces the message list. A skeleton is aligned to the bottom, where the messages will appear. */
 export function ThreadPlaceholder({ children }) {
   return (
     <ScrollView

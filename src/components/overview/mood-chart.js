@@ -4,12 +4,11 @@ import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { getMoodTone, MAX_MOOD, MIN_MOOD } from '@/components/entries/mood-scale';
 import { Text } from '@/components/text';
 import { useColors } from '@/theme/use-colors';
-import { moment } from '@/utils/dates';
+import { DAYS_PER_WEEK, moment } from '@/utils/dates';
 
 import { ChartFrame, ChartLabel } from './chart-frame';
 import { createScale, toAreaPath, toSegmentPaths } from './chart-geometry';
 import { getRatedDays, summarizeMoods } from './mood-summary';
-import { DAYS_PER_WEEK } from './week-paging';
 
 const GRID_VALUES = [MIN_MOOD, 5, MAX_MOOD];
 const AXIS_WIDTH = 22;

@@ -1,7 +1,5 @@
 import { i18n } from '@/i18n';
-import { moment } from '@/utils/dates';
-
-import { DAYS_PER_WEEK } from './week-paging';
+import { DAYS_PER_WEEK, moment } from '@/utils/dates';
 
 /** Returns the days of `dailyMoods` that have a rating, each with its `index` in that list. */
 export function getRatedDays(dailyMoods) {

@@ -3,7 +3,7 @@ import { number, object, string } from 'yup';
 import { i18n } from '@/i18n';
 import { DATE_FORMAT, getToday, moment, TIME_FORMAT } from '@/utils/dates';
 
-export const NO_REPEAT = 0;
+const NO_REPEAT = 0;
 export const INTERVAL_CHOICES = [NO_REPEAT, 1, 2, 3, 4];
 
 export function createSessionSchema(timeZone) {

@@ -3,12 +3,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateLink } from '@/api/links';
-import { Button } from '@/components/button';
-import { ErrorNotice } from '@/components/error-notice';
 import { ChipField } from '@/forms/chip-field';
 import { DateTimeField } from '@/forms/date-time-field';
 import { FormSheet } from '@/forms/form-sheet';
 import { SegmentedField } from '@/forms/segmented-field';
+import { SubmitControls } from '@/forms/submit-controls';
 import { useFormSubmission } from '@/forms/use-form-submission';
 import { useSheetForm } from '@/forms/use-sheet-form';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
@@ -54,18 +53,13 @@ export function SessionSheet({ link, onClose }) {
     );
   }
 
-  const { submit, isPending, error } = useFormSubmission(form, async (validValues) =>
+  const submission = useFormSubmission(form, async (validValues) =>
     handleSaved(await updateLink.mutateAsync(toSessionChanges(initialValues, validValues, timeZone))),
   );
 
   return (
     <FormSheet
-      footer={
-        <>
-          <ErrorNotice error={error} onRetry={submit} />
-          <Button isLoading={isPending} label={t('common.save')} onPress={submit} />
-        </>
-      }
+      footer={<SubmitControls label={t('common.save')} submission={submission} />}
       isDirty={form.formState.isDirty}
       title={t('overview.session.title')}
       onClose={closeSheet}

@@ -1,6 +1,4 @@
-import { addDays } from '@/utils/dates';
-
-export const DAYS_PER_WEEK = 7;
+import { addDays, DAYS_PER_WEEK } from '@/utils/dates';
 
 /**
  * Returns the last date of the week `weekOffset` weeks from the default one. A later week ends today at the latest.

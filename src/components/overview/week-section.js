@@ -7,7 +7,7 @@ import { ErrorNotice } from '@/components/error-notice';
 import { QueryPlaceholder } from '@/components/query-placeholder';
 import { useClientLinkId } from '@/navigation/client-link-context';
 import { ROUTES } from '@/navigation/routes';
-import { addDays } from '@/utils/dates';
+import { addDays, DAYS_PER_WEEK } from '@/utils/dates';
 
 import { formatDateRange } from './date-range';
 import { EmotionsCard } from './emotions-card';
@@ -17,7 +17,7 @@ import { StatisticsSkeleton } from './overview-skeleton';
 import { TitledCard } from './titled-card';
 import { WeekFigures } from './week-figures';
 import { WeekPager } from './week-pager';
-import { DAYS_PER_WEEK, getWeekEndDate, hasNextWeek } from './week-paging';
+import { getWeekEndDate, hasNextWeek } from './week-paging';
 
 /** The part of the overview that belongs to one week, with the pager that selects the week. */
 export const WeekSection = memo(function WeekSection({ defaultOverview }) {

@@ -2,23 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useUpdatePractitioner } from '@/api/practitioner';
-import { Button } from '@/components/button';
 import { DetailHeader } from '@/components/detail-header';
-import { ErrorNotice } from '@/components/error-notice';
 import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
+import { SubmitControls } from '@/forms/submit-controls';
 import { useFormSubmission } from '@/forms/use-form-submission';
 import { useLeaveScreen } from '@/navigation/use-leave-screen';
 import { SPACING } from '@/theme/tokens';
 import { useSnackbar } from '@/toast/use-snackbar';
 
-/** A screen that saves the values of `draftForm`, a result of `useDraftForm`, as fields of the practitioner, then closes. */
-export function PractitionerFormScreen({ title, draftForm: { form, finishEditing }, savedMessage, children }) {
+/** A screen that saves the values of `screenForm`, a result of `useScreenForm`, as fields of the practitioner, then closes. */
+export function PractitionerFormScreen({ title, screenForm: { form, finishEditing }, savedMessage, children }) {
   const { t } = useTranslation();
   const { closeScreen } = useLeaveScreen();
   const { showMessage } = useSnackbar();
   const updatePractitioner = useUpdatePractitioner();
-  const { submit, isPending, error } = useFormSubmission(form, async (values) => {
+  const submission = useFormSubmission(form, async (values) => {
     await updatePractitioner.mutateAsync(values);
     finishEditing();
     closeScreen();
@@ -28,12 +27,7 @@ export function PractitionerFormScreen({ title, draftForm: { form, finishEditing
   return (
     <Screen
       background="surface"
-      footer={
-        <>
-          <ErrorNotice error={error} onRetry={submit} />
-          <Button isLoading={isPending} label={t('common.save')} onPress={submit} />
-        </>
-      }
+      footer={<SubmitControls label={t('common.save')} submission={submission} />}
       header={<DetailHeader title={title} />}
     >
       <ScrollBody contentStyle={styles.content}>{children}</ScrollBody>

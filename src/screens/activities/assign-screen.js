@@ -15,7 +15,7 @@ import { DetailHeader } from '@/components/detail-header';
 import { TemplateHeading } from '@/components/library/template-heading';
 import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
-import { useDraftForm } from '@/forms/use-draft-form';
+import { useScreenForm } from '@/forms/use-screen-form';
 import { useSubmit } from '@/forms/use-submit';
 import { useSingleCall } from '@/hooks/use-single-call';
 import { SPACING } from '@/theme/tokens';
@@ -42,11 +42,11 @@ function AssignForm({ template, clients, draftKey }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sendAssignments = useSendAssignments();
-  const { form, finishEditing } = useDraftForm(
+  const { form, finishEditing } = useScreenForm({
     draftKey,
-    createScheduleSchema(clients),
-    createScheduleValues(template, clients),
-  );
+    schema: createScheduleSchema(clients),
+    defaultValues: createScheduleValues(template, clients),
+  });
   const names = clients.map(({ displayName }) => displayName).join(', ');
 
   const saveSchedule = useSingleCall((schedule) => {

@@ -13,7 +13,7 @@ import { ErrorNotice } from '@/components/error-notice';
 import { TemplateHeading } from '@/components/library/template-heading';
 import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
-import { useDraftForm } from '@/forms/use-draft-form';
+import { useScreenForm } from '@/forms/use-screen-form';
 import { useSubmit } from '@/forms/use-submit';
 import { useLeaveScreen } from '@/navigation/use-leave-screen';
 import { SPACING } from '@/theme/tokens';
@@ -40,13 +40,17 @@ function EditAssignmentForm({ assignment, client }) {
   const { closeScreen } = useLeaveScreen();
   const { showMessage } = useSnackbar();
   const { id, title, recurrence, intervalWeeks, timeOfDay, startDate, endDate, note } = assignment;
-  const { form, finishEditing } = useDraftForm(`assignment:${id}`, createEditSchema([client]), {
-    recurrence,
-    intervalWeeks,
-    timeOfDay,
-    startDate,
-    endDate,
-    note,
+  const { form, finishEditing } = useScreenForm({
+    draftKey: `assignment:${id}`,
+    schema: createEditSchema([client]),
+    defaultValues: {
+      recurrence,
+      intervalWeeks,
+      timeOfDay,
+      startDate,
+      endDate,
+      note,
+    },
   });
   const { mutate: updateAssignment, error, isPending, isSuccess } = useUpdateAssignment(assignment);
 

@@ -13,7 +13,7 @@ export function CrashScreen({ resetErrorBoundary }) {
   const { t } = useTranslation();
   const services = useServices();
 
-  // The way out when the stored tokens or the cache cause the error at every launch.
+  // Recovers from stored tokens or a cache that cause the error at every launch.
   async function signOut() {
     await wipeAuthSession(services);
     resetErrorBoundary();

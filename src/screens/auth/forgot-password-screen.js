@@ -4,11 +4,10 @@ import { object } from 'yup';
 import { useApiClient } from '@/api/api-client-context';
 import { requestPasswordReset } from '@/api/auth';
 import { AuthStep } from '@/components/auth/auth-step';
-import { Button } from '@/components/button';
 import { DetailHeader } from '@/components/detail-header';
-import { ErrorNotice } from '@/components/error-notice';
 import { EmailField } from '@/forms/email-field';
 import { createEmailRule } from '@/forms/rules';
+import { SubmitControls } from '@/forms/submit-controls';
 import { useFormSubmission } from '@/forms/use-form-submission';
 import { useValidatedForm } from '@/forms/use-validated-form';
 import { ROUTES } from '@/navigation/routes';
@@ -17,7 +16,7 @@ export function ForgotPasswordScreen({ navigation, route }) {
   const { t } = useTranslation();
   const apiClient = useApiClient();
   const form = useValidatedForm(object({ email: createEmailRule() }), { email: route.params.email });
-  const { submit, isPending, error } = useFormSubmission(form, async ({ email }) => {
+  const submission = useFormSubmission(form, async ({ email }) => {
     const { challengeToken } = await requestPasswordReset(apiClient, email);
     navigation.navigate(ROUTES.RESET_PASSWORD, { challengeToken, email });
   });
@@ -34,10 +33,9 @@ export function ForgotPasswordScreen({ navigation, route }) {
         enterKeyHint="send"
         label={t('auth.email')}
         name="email"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
-      <ErrorNotice error={error} onRetry={submit} />
-      <Button isLoading={isPending} label={t('auth.forgotPassword.submit')} onPress={submit} />
+      <SubmitControls label={t('auth.forgotPassword.submit')} submission={submission} />
     </AuthStep>
   );
 }

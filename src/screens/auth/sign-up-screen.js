@@ -3,12 +3,11 @@ import { object } from 'yup';
 
 import { useSignInFlow } from '@/auth/sign-in-flow';
 import { AuthStep } from '@/components/auth/auth-step';
-import { Button } from '@/components/button';
 import { DetailHeader } from '@/components/detail-header';
-import { ErrorNotice } from '@/components/error-notice';
 import { EmailField } from '@/forms/email-field';
 import { PasswordField } from '@/forms/password-field';
 import { createEmailRule, createNewPasswordRule, PASSWORD_MIN_LENGTH } from '@/forms/rules';
+import { SubmitControls } from '@/forms/submit-controls';
 import { useFormSubmission } from '@/forms/use-form-submission';
 import { useValidatedForm } from '@/forms/use-validated-form';
 import { ROUTES } from '@/navigation/routes';
@@ -26,7 +25,7 @@ export function SignUpScreen({ navigation }) {
     navigation.navigate(ROUTES.VERIFY_EMAIL, { challengeToken, email: credentials.email });
   }
 
-  const { submit, isPending, error } = useFormSubmission(form, createAccount, { password_too_common: 'password' });
+  const submission = useFormSubmission(form, createAccount, { password_too_common: 'password' });
 
   return (
     <AuthStep
@@ -51,10 +50,9 @@ export function SignUpScreen({ navigation }) {
         hint={t('auth.newPasswordHint', { minimum: PASSWORD_MIN_LENGTH })}
         label={t('auth.password')}
         name="password"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
-      <ErrorNotice error={error} onRetry={submit} />
-      <Button isLoading={isPending} label={t('auth.signUp.submit')} onPress={submit} />
+      <SubmitControls label={t('auth.signUp.submit')} submission={submission} />
     </AuthStep>
   );
 }

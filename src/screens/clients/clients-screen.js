@@ -15,7 +15,7 @@ import { SearchField } from '@/components/search-field';
 import { ListSkeleton } from '@/components/skeleton';
 import { openClient } from '@/navigation/open-client';
 import { ROUTES } from '@/navigation/routes';
-import { matchesSearch } from '@/utils/text';
+import { containsSearchWords } from '@/utils/text';
 
 const SECTION_NAMES = ['attention', 'today', 'all'];
 
@@ -30,7 +30,7 @@ export function ClientsScreen({ navigation }) {
   const hasClients = clients?.length > 0;
 
   const sections = useMemo(() => {
-    const matches = (clients ?? []).filter((client) => matchesSearch(client.displayName, searchText));
+    const matches = (clients ?? []).filter((client) => containsSearchWords(client.displayName, searchText));
 
     return SECTION_NAMES.map((name) => ({
       title: t(`clients.sections.${name}`),

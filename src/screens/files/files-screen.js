@@ -6,8 +6,8 @@ import { useLink } from '@/api/links';
 import { BottomBar } from '@/components/bottom-bar';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
-import { AttachmentSheet } from '@/components/files/attachment-sheet';
 import { FileRow } from '@/components/files/file-row';
+import { FileSourceSheet } from '@/components/files/file-source-sheet';
 import { UploadStatus } from '@/components/files/upload-status';
 import { QueryList } from '@/components/query-list';
 import { useFileUpload } from '@/hooks/use-file-upload';
@@ -58,7 +58,7 @@ export function FilesScreen({ navigation }) {
           <Button icon="tray-arrow-up" label={t('files.share')} onPress={() => setIsSheetOpen(true)} />
         )}
       </BottomBar>
-      {isSheetOpen ? <AttachmentSheet onDismiss={() => setIsSheetOpen(false)} onSelect={shareFile} /> : null}
+      {isSheetOpen ? <FileSourceSheet onDismiss={() => setIsSheetOpen(false)} onSelect={shareFile} /> : null}
     </>
   );
 }

@@ -3,9 +3,7 @@ import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 
 import { useCreateInvitation } from '@/api/invitations';
-import { Button } from '@/components/button';
 import { DetailHeader } from '@/components/detail-header';
-import { ErrorNotice } from '@/components/error-notice';
 import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Screen } from '@/components/screen';
@@ -14,9 +12,10 @@ import { SectionTitle } from '@/components/section-title';
 import { Text } from '@/components/text';
 import { EmailField } from '@/forms/email-field';
 import { createEmailRule, createNameRule } from '@/forms/rules';
+import { SubmitControls } from '@/forms/submit-controls';
 import { TextField } from '@/forms/text-field';
-import { useDraftForm } from '@/forms/use-draft-form';
 import { useFormSubmission } from '@/forms/use-form-submission';
+import { useScreenForm } from '@/forms/use-screen-form';
 import { ROUTES } from '@/navigation/routes';
 import { useLeaveScreen } from '@/navigation/use-leave-screen';
 import { SPACING } from '@/theme/tokens';
@@ -27,7 +26,11 @@ export function InviteClientScreen({ navigation }) {
   const { t } = useTranslation();
   const { replaceScreen } = useLeaveScreen();
   const createInvitation = useCreateInvitation();
-  const { form, finishEditing } = useDraftForm('invite-client', SCHEMA, { inviteeName: '', inviteeEmail: '' });
+  const { form, finishEditing } = useScreenForm({
+    draftKey: 'invite-client',
+    schema: SCHEMA,
+    defaultValues: { inviteeName: '', inviteeEmail: '' },
+  });
 
   async function sendInvitation(invitee) {
     const invitation = await createInvitation.mutateAsync(invitee);
@@ -36,17 +39,12 @@ export function InviteClientScreen({ navigation }) {
     replaceScreen(ROUTES.INVITATION_CODE, { invitation });
   }
 
-  const { submit, isPending, error } = useFormSubmission(form, sendInvitation, { already_linked: 'inviteeEmail' });
+  const submission = useFormSubmission(form, sendInvitation, { already_linked: 'inviteeEmail' });
 
   return (
     <Screen
       background="surface"
-      footer={
-        <>
-          <ErrorNotice error={error} onRetry={submit} />
-          <Button isLoading={isPending} label={t('invitations.invite.submit')} onPress={submit} />
-        </>
-      }
+      footer={<SubmitControls label={t('invitations.invite.submit')} submission={submission} />}
       header={<DetailHeader title={t('invitations.invite.title')} />}
     >
       <ScrollBody contentStyle={styles.content}>
@@ -70,7 +68,7 @@ export function InviteClientScreen({ navigation }) {
           hint={t('invitations.invite.emailHint')}
           label={t('invitations.invite.email')}
           name="inviteeEmail"
-          onSubmitEditing={submit}
+          onSubmitEditing={submission.submit}
         />
 
         <SectionTitle style={styles.sectionTitle} title={t('invitations.invite.alternatives')} />

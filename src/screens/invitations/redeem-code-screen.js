@@ -3,13 +3,12 @@ import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 
 import { useRedeemInvitation } from '@/api/invitations';
-import { Button } from '@/components/button';
 import { DetailHeader } from '@/components/detail-header';
-import { ErrorNotice } from '@/components/error-notice';
 import { CodeScanner } from '@/components/invitations/code-scanner';
 import { createCodeRule } from '@/components/invitations/invitation-code';
 import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
+import { SubmitControls } from '@/forms/submit-controls';
 import { TextField } from '@/forms/text-field';
 import { useFormSubmission } from '@/forms/use-form-submission';
 import { useValidatedForm } from '@/forms/use-validated-form';
@@ -45,22 +44,17 @@ export function RedeemCodeScreen({ navigation }) {
     }
   }
 
-  const { submit, isPending, error } = useFormSubmission(form, redeemCode, FIELD_NAMES_BY_ERROR_CODE);
+  const submission = useFormSubmission(form, redeemCode, FIELD_NAMES_BY_ERROR_CODE);
 
   function handleScan(code) {
     form.setValue('code', code);
-    submit();
+    submission.submit();
   }
 
   return (
     <Screen
       background="surface"
-      footer={
-        <>
-          <ErrorNotice error={error} onRetry={submit} />
-          <Button isLoading={isPending} label={t('invitations.redeem.submit')} onPress={submit} />
-        </>
-      }
+      footer={<SubmitControls label={t('invitations.redeem.submit')} submission={submission} />}
       header={<DetailHeader title={t('invitations.redeem.title')} />}
     >
       <ScrollBody contentStyle={styles.content}>
@@ -73,7 +67,7 @@ export function RedeemCodeScreen({ navigation }) {
           hint={t('invitations.redeem.codeHint')}
           label={t('invitations.redeem.code')}
           name="code"
-          onSubmitEditing={submit}
+          onSubmitEditing={submission.submit}
         />
 
         <CodeScanner onScan={handleScan} />

@@ -12,7 +12,7 @@ import { TemplateSheet } from '@/components/library/template-sheet';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { ScrollBody } from '@/components/scroll-body';
-import { useDraftForm } from '@/forms/use-draft-form';
+import { useScreenForm } from '@/forms/use-screen-form';
 import { useSubmit } from '@/forms/use-submit';
 import {
   convertTemplateToValues,
@@ -61,7 +61,7 @@ function TemplateEditor({ title, draftKey, initialValues, templateId }) {
   const { t } = useTranslation();
   const { closeScreen } = useLeaveScreen();
   const { showMessage } = useSnackbar();
-  const { form, finishEditing } = useDraftForm(draftKey, templateSchema, initialValues);
+  const { form, finishEditing } = useScreenForm({ draftKey, schema: templateSchema, defaultValues: initialValues });
   const { mutate: saveTemplate, error, isPending, isSuccess } = useSaveTemplate(templateId);
   const [previewedContent, setPreviewedContent] = useState(null);
   const { isDirty } = form.formState;

@@ -9,7 +9,7 @@ import { QueryList } from '@/components/query-list';
 import { Screen } from '@/components/screen';
 import { ListSkeleton } from '@/components/skeleton';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
-import { openNotificationSource } from '@/notifications/open-source';
+import { openNotificationSource } from '@/notifications/open-notification-source';
 import { useSnackbar } from '@/toast/use-snackbar';
 import { groupItems } from '@/utils/group-items';
 

@@ -5,11 +5,10 @@ import { changePassword } from '@/api/account-security';
 import { useApiClient } from '@/api/api-client-context';
 import { reauthenticate } from '@/api/auth';
 import { AuthStep } from '@/components/auth/auth-step';
-import { Button } from '@/components/button';
 import { DetailHeader } from '@/components/detail-header';
-import { ErrorNotice } from '@/components/error-notice';
 import { PasswordField } from '@/forms/password-field';
 import { createNewPasswordRule, createPasswordRule, PASSWORD_MIN_LENGTH } from '@/forms/rules';
+import { SubmitControls } from '@/forms/submit-controls';
 import { useDiscardGuard } from '@/forms/use-discard-guard';
 import { useFormSubmission } from '@/forms/use-form-submission';
 import { useValidatedForm } from '@/forms/use-validated-form';
@@ -39,16 +38,11 @@ export function ChangePasswordScreen() {
     showMessage(t('security.password.saved'));
   }
 
-  const { submit, isPending, error } = useFormSubmission(form, savePassword, FIELD_NAMES_BY_ERROR_CODE);
+  const submission = useFormSubmission(form, savePassword, FIELD_NAMES_BY_ERROR_CODE);
 
   return (
     <AuthStep
-      footer={
-        <>
-          <ErrorNotice error={error} onRetry={submit} />
-          <Button isLoading={isPending} label={t('auth.resetPassword.submit')} onPress={submit} />
-        </>
-      }
+      footer={<SubmitControls label={t('auth.resetPassword.submit')} submission={submission} />}
       header={<DetailHeader title={t('security.password.title')} />}
       message={t('security.password.message')}
       title={t('auth.resetPassword.title')}
@@ -68,7 +62,7 @@ export function ChangePasswordScreen() {
         hint={t('auth.newPasswordHint', { minimum: PASSWORD_MIN_LENGTH })}
         label={t('auth.resetPassword.newPassword')}
         name="newPassword"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
     </AuthStep>
   );

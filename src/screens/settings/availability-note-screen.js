@@ -7,28 +7,32 @@ import { PractitionerFormScreen } from '@/components/settings/practitioner-form-
 import { Text } from '@/components/text';
 import { createTextRule } from '@/forms/rules';
 import { TextField } from '@/forms/text-field';
-import { useDraftForm } from '@/forms/use-draft-form';
+import { useScreenForm } from '@/forms/use-screen-form';
 
 const NOTE_LIMIT = 500;
 
 export function AvailabilityNoteScreen() {
   const { t } = useTranslation();
   const availabilityNote = usePractitioner().data.availabilityNote ?? '';
-  const draftForm = useDraftForm('availability-note', object({ availabilityNote: createTextRule(NOTE_LIMIT) }), {
-    availabilityNote,
+  const screenForm = useScreenForm({
+    draftKey: 'availability-note',
+    schema: object({ availabilityNote: createTextRule(NOTE_LIMIT) }),
+    defaultValues: {
+      availabilityNote,
+    },
   });
 
   return (
     <PractitionerFormScreen
-      draftForm={draftForm}
       savedMessage={t('settings.availability.saved')}
+      screenForm={screenForm}
       title={t('settings.availability.title')}
     >
       <Text color="secondaryText">{t('settings.availability.message')}</Text>
       <TextField
         multiline
         characterLimit={NOTE_LIMIT}
-        control={draftForm.form.control}
+        control={screenForm.form.control}
         label={t('settings.availability.label')}
         name="availabilityNote"
         placeholder={t('settings.availability.placeholder')}

@@ -19,7 +19,7 @@ import { joinDetails } from '@/utils/text';
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const query = usePractitioner();
-  const getLinkProps = (routeName) => ({ hasChevron: true, onPress: () => navigation.navigate(routeName) });
+  const getNavigationProps = (routeName) => ({ hasChevron: true, onPress: () => navigation.navigate(routeName) });
 
   return (
     <Screen header={<Header title={t('settings.title')} />}>
@@ -36,7 +36,7 @@ export function SettingsScreen({ navigation }) {
                 )}
                 title={displayName}
                 titleVariant="bodyBold"
-                {...getLinkProps(ROUTES.PROFILE)}
+                {...getNavigationProps(ROUTES.PROFILE)}
               />
             </RowGroup>
 
@@ -54,35 +54,43 @@ export function SettingsScreen({ navigation }) {
                 icon="calendar-clock-outline"
                 subtitle={t(availabilityNote ? 'settings.availability.isSet' : 'settings.availability.isNotSet')}
                 title={t('settings.availability.title')}
-                {...getLinkProps(ROUTES.AVAILABILITY_NOTE)}
+                {...getNavigationProps(ROUTES.AVAILABILITY_NOTE)}
               />
               <ListRow
                 icon="archive-outline"
                 title={t('settings.archived.title')}
-                {...getLinkProps(ROUTES.ARCHIVED_CLIENTS)}
+                {...getNavigationProps(ROUTES.ARCHIVED_CLIENTS)}
               />
             </RowGroup>
 
             <SectionTitle title={t('settings.sections.security')} />
             <RowGroup>
               <AutoLockRow />
-              <ListRow icon="cellphone-key" title={t('security.devices.title')} {...getLinkProps(ROUTES.DEVICES)} />
-              <ListRow icon="history" title={t('security.accessLog.title')} {...getLinkProps(ROUTES.ACCESS_LOG)} />
+              <ListRow
+                icon="cellphone-key"
+                title={t('security.devices.title')}
+                {...getNavigationProps(ROUTES.DEVICES)}
+              />
+              <ListRow
+                icon="history"
+                title={t('security.accessLog.title')}
+                {...getNavigationProps(ROUTES.ACCESS_LOG)}
+              />
               <ListRow
                 icon="form-textbox-password"
                 title={t('security.password.title')}
-                {...getLinkProps(ROUTES.CHANGE_PASSWORD)}
+                {...getNavigationProps(ROUTES.CHANGE_PASSWORD)}
               />
               <ListRow
                 icon="shield-key-outline"
                 title={t('security.authenticator.header')}
-                {...getLinkProps(ROUTES.REPLACE_AUTHENTICATOR)}
+                {...getNavigationProps(ROUTES.REPLACE_AUTHENTICATOR)}
               />
               <ListRow
                 icon="lifebuoy"
                 subtitle={t('security.recoveryCodes.remaining', { count: remainingRecoveryCodeCount })}
                 title={t('auth.recoveryCodes.header')}
-                {...getLinkProps(ROUTES.NEW_RECOVERY_CODES)}
+                {...getNavigationProps(ROUTES.NEW_RECOVERY_CODES)}
               />
             </RowGroup>
 

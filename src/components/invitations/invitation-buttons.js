@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useResolveInvitation } from '@/api/invitations';
 import { Button } from '@/components/button';
 import { ErrorNotice } from '@/components/error-notice';
+import { isAwaitingAnswer, isAwaitingClient } from '@/components/invitations/invitation-status';
 import { useConfirm } from '@/confirm/use-confirm';
 import { openClient } from '@/navigation/open-client';
 import { ROUTES } from '@/navigation/routes';
@@ -12,10 +13,8 @@ import { SPACING } from '@/theme/tokens';
 import { useSnackbar } from '@/toast/use-snackbar';
 import { joinPhrases } from '@/utils/text';
 
-import { isAwaitingAnswer, isAwaitingClient } from './invitation-status';
-
 /** The buttons that the invitation's status allows, and the failure of the last one pressed. */
-export function InvitationActions({ invitation }) {
+export function InvitationButtons({ invitation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirm();

@@ -1,18 +1,22 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { act, renderHook } from '@testing-library/react-native';
-import { useForm } from 'react-hook-form';
 import { Provider } from 'react-redux';
+import { object } from 'yup';
 
+import { useDraftForm } from '@/forms/use-draft-form';
 import { draftsReducer } from '@/store/drafts-slice';
-import { useFormDraft } from '@/sync/use-form-draft';
 
 const createStore = () => configureStore({ reducer: { drafts: draftsReducer } });
 
 async function renderForm(store) {
   const { result } = await renderHook(
     () => {
-      const form = useForm({ defaultValues: { name: '', prompts: [{ label: '' }] } });
-      return { form, isDirty: form.formState.isDirty, ...useFormDraft('form', form) };
+      const { form, clearDraft } = useDraftForm({
+        draftKey: 'form',
+        schema: object(),
+        defaultValues: { name: '', prompts: [{ label: '' }] },
+      });
+      return { form, clearDraft, isDirty: form.formState.isDirty };
     },
     { wrapper: ({ children }) => <Provider store={store}>{children}</Provider> },
   );

@@ -8,7 +8,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 const ICONS_BY_SOURCE = { takePhoto: 'camera-outline', pickPhoto: 'image-outline', pickDocument: 'file-pdf-box' };
 
 /** `onSelect` receives the source to pass to `uploadFile`. */
-export function AttachmentSheet({ onSelect, onDismiss }) {
+export function FileSourceSheet({ onSelect, onDismiss }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 

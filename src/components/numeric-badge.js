@@ -7,7 +7,7 @@ import { useColors } from '@/theme/use-colors';
 const MAX_DISPLAYED_COUNT = 99;
 
 /** Decorative: the enclosing control's label states the count. */
-export function CountBadge({ count, tone = 'danger', style }) {
+export function NumericBadge({ count, tone = 'danger', style }) {
   const colors = useColors();
 
   if (!count) {

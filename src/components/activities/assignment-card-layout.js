@@ -9,7 +9,7 @@ import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { SPACING } from '@/theme/tokens';
 
 /** The content of an assignment's card, sent or not. `chip` holds the props of its `StatusChip`. */
-export function ActivityCard({ category, isMeasure, title, details, chip, note, accessory, children }) {
+export function AssignmentCardLayout({ category, isMeasure, title, details, chip, note, accessory, children }) {
   const isNarrowWindow = useIsNarrowWindow();
 
   return (

@@ -16,3 +16,11 @@ export function patchQuery(queryClient, queryKey, update) {
     queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
   }
 }
+
+/** Patches a query of `usePagedQuery`, replacing each page's items with `updateItems(items, pageIndex)`. */
+export function patchPagedQuery(queryClient, queryKey, updateItems) {
+  patchQuery(queryClient, queryKey, (data) => ({
+    ...data,
+    pages: data.pages.map((page, pageIndex) => ({ ...page, items: updateItems(page.items, pageIndex) })),
+  }));
+}

@@ -24,6 +24,10 @@ async def test_start_date_defaults_to_the_date_of_a_client_who_is_ahead_of_the_p
     assert (await link.assign_template())["startDate"] == "2027-01-14"
 
 
+async def test_assignment_names_its_measure(link):
+    assert (await link.assign_template("PHQ-9", "once"))["measure"] == "phq9"
+
+
 async def test_weekly_interval_defaults_to_one_week(link):
     assert (await link.assign_template(recurrence="weekly"))["intervalWeeks"] == 1
 

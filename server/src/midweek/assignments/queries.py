@@ -137,6 +137,7 @@ def _build_detail(
         status=status,
         title=version.title,
         category=version.category,
+        measure=version.measure,
         paused_since=schedule.pause_intervals[-1].start_date - ONE_DAY if status is AssignmentStatus.PAUSED else None,
         due_slot_count=count_slots(schedule, today=today),
         recent_slots=[SlotSummary.model_validate(slot) for slot in recent_slots],

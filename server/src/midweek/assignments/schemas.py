@@ -53,6 +53,7 @@ class AssignmentDetail(ApiModel):
     template_version: int
     title: str
     category: Category
+    measure: Measure | None
     recurrence: Recurrence
     interval_weeks: int | None
     time_of_day: TimeOfDay | None

@@ -12,6 +12,7 @@ declareTourTests(async ({ page, tourName, stateName, anchor }) => {
       await page.emulateMedia({ colorScheme });
       await waitForLayout(page);
       await anchor?.scrollIntoViewIfNeeded();
+      await waitForLayout(page);
       await page.screenshot({ path: `screenshots/${tourName}/${stateName}.${viewport.width}-${colorScheme}.png` });
     }
   }

@@ -75,6 +75,13 @@ export const AUTH_TOURS = {
     await app.captureState('lock-sign-out-dialog', 'Sign out of Midweek?');
   },
 
+  async 'remote-sign-out'({ app, phone, practitioner }) {
+    await phone.launchAs(practitioner);
+    const { items: authSessions } = await practitioner.http.get('/auth/sessions');
+    await practitioner.http.delete(`/auth/sessions/${authSessions.find(({ isCurrent }) => !isCurrent).id}`);
+    await app.captureState('sign-in-signed-out', 'You’ve been signed out.');
+  },
+
   async 'start-up'({ app, page, phone, practitioner }) {
     await app.captureQueryStates('account', /\/me$/, () => phone.launchAs(practitioner));
     await app.waitForText('No clients yet');

@@ -19,6 +19,8 @@ export const CLIENT_TOURS = {
       await app.tapControl('See all invitations');
     });
     await app.captureState('invitations', 'Received');
+    await app.tapControl('Accept, Grace Mbeki');
+    await app.captureState('invitations-expired', 'This invitation has expired.');
     await app.tapControl(/^Decline/);
     await app.captureState('invitations-decline-dialog', 'Decline this invitation?');
     await app.tapControl('Cancel');

@@ -23,6 +23,10 @@ export const LONG_TEXT_TOURS = {
     await app.tapControl('Retire');
     await app.captureState('retire-dialog', 'It leaves your library');
     await app.tapControl('Cancel');
+    await app.tapControl('Edit');
+    await app.captureState('template-editor', 'Changes apply to');
+    await app.tapControl('Back');
+    await app.tapControl(new RegExp(`^Preview ${LONG_TITLE}`));
     await app.tapControl('Schedule');
     await app.tapControl(LONG_NAME);
     await app.captureState('client-picker', 'Schedule for 1 client');
@@ -35,7 +39,7 @@ export const LONG_TEXT_TOURS = {
     await phone.launchAs(practitioner);
     await app.openClient(LONG_NAME);
     await app.captureState('overview', 'Thoughts of being');
-    await app.captureState('overview-week', 'Average mood');
+    await app.captureState('overview-week', 'Self-conscious');
     await app.openTab('Messages');
     await app.captureState('messages', /\.pdf$/);
     await app.openTab('Activities');
@@ -44,6 +48,8 @@ export const LONG_TEXT_TOURS = {
     await app.captureState('entries', /^Entries$/);
     await app.tapControl(new RegExp(`^${LONG_TITLE}`));
     await app.captureState('entry', /^Entry$/);
+    await app.tapControl('Mark as addressed');
+    await app.captureState('entry-addressed', 'Reopen');
     await app.tapControl('Back');
 
     await app.openTab('Files');

@@ -21,7 +21,7 @@ export function createPdf(name) {
 /** A new practice with one client, in which every name and text is long. */
 export async function createLongTextPractice() {
   const practitioner = await createPractitioner({ displayName: LONG_NAME, timeZone: 'America/Argentina/Buenos_Aires' });
-  const client = await practitioner.daysAgo(20).linkClient({ displayName: LONG_NAME });
+  const client = await practitioner.backdateByDays(20).linkClient({ displayName: LONG_NAME });
   await practitioner.http.patch(`/links/${client.linkId}`, { nextSessionAt: getMoment(1).format() });
   await addLongEntry(practitioner, client);
   await addSelfHarmEntry(practitioner, client);
@@ -59,8 +59,8 @@ async function addLongEntry(practitioner, client) {
     ],
   });
   const schedule = { recurrence: 'daily', timeOfDay: '20:30', endDate: getDate(60), note: LONG_TEXT };
-  await practitioner.daysAgo(10).assignTemplate(client, LONG_TITLE, schedule);
-  await client.daysAgo(1).answerSlot({ title: LONG_TITLE, mood: 10, text: LONG_TEXT, needHelp: LONG_TEXT });
+  await practitioner.backdateByDays(10).assignTemplate(client, LONG_TITLE, schedule);
+  await client.backdateByDays(1).answerSlot({ title: LONG_TITLE, mood: 10, text: LONG_TEXT, needHelp: LONG_TEXT });
 }
 
 async function addSelfHarmEntry(practitioner, client) {

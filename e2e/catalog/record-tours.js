@@ -10,7 +10,7 @@ export const RECORD_TOURS = {
   async overview({ app, phone }) {
     await app.captureQueryStates('overview', /\/overview$/, () => openSeededClient({ app, phone }));
     await app.captureState('overview', 'Every week');
-    await app.captureState('overview-mood', 'See history');
+    await app.captureState('overview-emotions', /^Emotions$/);
     await app.captureState('overview-measure', 'Mod. severe');
 
     await app.tapControl(/^Next session/);
@@ -55,6 +55,10 @@ export const RECORD_TOURS = {
     await app.openClient(client.displayName);
     await app.openTab('Messages');
     await app.captureState('messages-empty', 'No messages yet');
+    await app.tapControl('Attach a file');
+    await phone.pickFile(createPdf('Sleep diary.pdf'), () => app.tapControl('Choose a PDF'));
+    await app.captureState('messages-attachment', 'Shared in Files');
+    await app.tapControl('Remove Sleep diary.pdf');
     await app.fillField('Message', LONG_TEXT.repeat(12));
     await app.captureState('messages-invalid', 'A message can have up to');
 

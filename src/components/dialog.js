@@ -32,7 +32,13 @@ export function Dialog({ title, message, actions, onDismiss, children }) {
 
 const useStyles = createStyleHook((colors) => ({
   wrapper: { paddingHorizontal: SPACING.xl },
-  panel: { backgroundColor: colors.surface, borderRadius: RADIUS.sheet, flexShrink: 1 },
+  panel: {
+    backgroundColor: colors.surface,
+    borderColor: colors.cardBorder,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    flexShrink: 1,
+  },
   content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.sm },
   actions: { gap: SPACING.sm, paddingBottom: SPACING.lg, paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
 }));

@@ -29,7 +29,7 @@ export function EmptyState({ icon, tone, title, message, children }) {
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', flexGrow: 1, gap: SPACING.lg, justifyContent: 'center', padding: SPACING.xl },
-  compactState: { gap: SPACING.md, padding: SPACING.sm },
+  compactState: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   text: { alignSelf: 'stretch', gap: SPACING.sm },
   actions: { gap: SPACING.xs, maxWidth: '100%', minWidth: 160 },
 });

@@ -55,7 +55,7 @@ function ClientHeading({ displayName, nextSessionAt }) {
 
   return (
     <View style={styles.heading}>
-      {isNarrowWindow ? null : <Avatar name={displayName} size={38} />}
+      {isNarrowWindow ? null : <Avatar hasRing name={displayName} size={38} />}
       <View style={styles.text}>
         <Text color="onHeader" numberOfLines={1} role="heading" variant="title">
           {displayName}

@@ -39,8 +39,8 @@ export function TemplateSheet({ template, footer, onDismiss, children }) {
       <SectionTitle style={styles.sectionTitle} title={t('library.preview.prompts')} />
       {instructions ? <Text variant="bodyMedium">{instructions}</Text> : null}
       <RowGroup>
-        {prompts.map((prompt) => (
-          <PromptRow key={prompt.key} prompt={prompt} />
+        {prompts.map((prompt, index) => (
+          <PromptRow key={prompt.key} previousOptions={prompts[index - 1]?.options} prompt={prompt} />
         ))}
       </RowGroup>
       {source ? (
@@ -56,14 +56,17 @@ export function TemplateSheet({ template, footer, onDismiss, children }) {
   );
 }
 
-function PromptRow({ prompt: { type, label, required, options } }) {
+function PromptRow({ prompt: { type, label, required, options }, previousOptions }) {
   const { t } = useTranslation();
   const format = joinDetails(t(`library.promptTypes.${type}.format`), required && t('library.required'));
+  const optionsText = options?.join(' / ');
+  // The items of a measure all have the same options.
+  const hasNewOptions = !!optionsText && optionsText !== previousOptions?.join(' / ');
 
   return (
     <ListRow
       icon={PROMPT_TYPES[type].icon}
-      subtitle={options?.length ? `${format}\n${options.join(' / ')}` : format}
+      subtitle={hasNewOptions ? `${format}\n${optionsText}` : format}
       title={label}
     />
   );

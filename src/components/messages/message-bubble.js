@@ -12,7 +12,7 @@ import { joinDetails } from '@/utils/text';
 
 const INCOMING_LOOK = { background: 'neutralTint', foreground: 'text', detail: 'secondaryText' };
 const PENDING_LOOK = { background: 'primaryTint', foreground: 'text', detail: 'secondaryText', icon: 'clock-outline' };
-const STORED_LOOK = { background: 'primary', foreground: 'onPrimary', detail: 'onPrimary' };
+const STORED_LOOK = { background: 'ownBubble', foreground: 'onHeader', detail: 'onHeader' };
 const LOOKS_BY_STATUS = {
   queued: PENDING_LOOK,
   sending: PENDING_LOOK,

@@ -1,16 +1,16 @@
+import './preview/preview.css';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '@/app';
 
+import { DesktopLayout } from './panel/desktop-layout';
 import { Panel } from './panel/panel';
-import { Workbench } from './panel/workbench';
 import { Phone } from './preview/phone';
 import { phoneState } from './preview/phone-state';
 import { createPreviewServices } from './preview/preview-services';
 import { applyQuickSignIn } from './preview/quick-sign-in';
-import './preview/preview.css';
 
-const WORKBENCH_MIN_WIDTH = 820;
+const DESKTOP_LAYOUT_MIN_WIDTH = 820;
 
 async function createPhone() {
   const services = createPreviewServices();
@@ -28,7 +28,7 @@ function createPage() {
   if (location.pathname === '/panel') {
     return <Panel />;
   }
-  return innerWidth >= WORKBENCH_MIN_WIDTH ? <Workbench /> : createPhone();
+  return innerWidth >= DESKTOP_LAYOUT_MIN_WIDTH ? <DesktopLayout /> : createPhone();
 }
 
 createRoot(document.getElementById('root')).render(await createPage());

@@ -2,12 +2,13 @@ import { createHttpClient } from '../dev/simulator/http-client.mjs';
 import { devApi, PASSWORD } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { serverUrl } from './support/settings';
+import { openTab } from './support/steps';
 
 const NEW_PASSWORD = 'lantern orchard river copper';
 const anonymousHttp = createHttpClient(serverUrl);
 
 async function openSetting(page, name) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name }).click();
 }
 

@@ -1,12 +1,8 @@
 import { expect, test } from './support/fixtures';
+import { openClientTab } from './support/steps';
 import { getDate } from './support/time';
 
 const MOOD_CHECK_IN = 'Daily mood check-in';
-
-async function openActivities(page, client) {
-  await page.getByRole('button', { name: client.displayName }).click();
-  await page.getByRole('tab', { name: 'Activities' }).click();
-}
 
 async function sendGratitudeJournal(page) {
   await page.getByRole('button', { name: 'Send an activity' }).click();
@@ -24,7 +20,7 @@ test('acceptance check 5: sending Gratitude journal adds an active once assignme
   client,
 }) => {
   await phone.launchAs(practitioner);
-  await openActivities(page, client);
+  await openClientTab(page, 'Activities');
 
   await sendGratitudeJournal(page);
 
@@ -40,9 +36,9 @@ test('acceptance check 6: a daily assignment paused on day 3 has no slot on day 
   practitioner,
   client,
 }) => {
-  const { id } = await practitioner.daysAgo(2).assignTemplate(client, MOOD_CHECK_IN, { recurrence: 'daily' });
+  const { id } = await practitioner.backdateByDays(2).assignTemplate(client, MOOD_CHECK_IN, { recurrence: 'daily' });
   await phone.launchAs(practitioner);
-  await openActivities(page, client);
+  await openClientTab(page, 'Activities');
 
   await page.getByRole('button', { name: `Options for ${MOOD_CHECK_IN}` }).click();
   await page.getByRole('button', { name: /^Pause/ }).click();
@@ -67,7 +63,7 @@ test('sending an activity takes 4 taps from Clients', async ({ page, phone, prac
 
 test('a double tap on Send creates one assignment', async ({ page, phone, practitioner, client }) => {
   await phone.launchAs(practitioner);
-  await openActivities(page, client);
+  await openClientTab(page, 'Activities');
   await page.getByRole('button', { name: 'Send an activity' }).click();
 
   await page.getByRole('button', { name: 'Send Gratitude journal' }).dblclick();
@@ -78,7 +74,7 @@ test('a double tap on Send creates one assignment', async ({ page, phone, practi
 
 test('Undo withdraws a sent activity from the client', async ({ page, phone, practitioner, client }) => {
   await phone.launchAs(practitioner);
-  await openActivities(page, client);
+  await openClientTab(page, 'Activities');
   await sendGratitudeJournal(page);
   await page.getByRole('group', { name: 'Gratitude journal, Active' }).waitFor();
 
@@ -90,7 +86,7 @@ test('Undo withdraws a sent activity from the client', async ({ page, phone, pra
 
 test('an activity sent offline is queued, then delivered once', async ({ page, phone, practitioner, client }) => {
   await phone.launchAs(practitioner);
-  await openActivities(page, client);
+  await openClientTab(page, 'Activities');
   await page.getByText('No activities yet').waitFor();
   await phone.setAirplaneMode(true);
   await sendGratitudeJournal(page);
@@ -105,7 +101,7 @@ test('an activity sent offline is queued, then delivered once', async ({ page, p
 test('an edited time, end date and note reach the server', async ({ page, phone, practitioner, client }) => {
   await practitioner.assignTemplate(client, MOOD_CHECK_IN, { recurrence: 'daily', timeOfDay: '20:00' });
   await phone.launchAs(practitioner);
-  await openActivities(page, client);
+  await openClientTab(page, 'Activities');
   await page.getByRole('button', { name: `Options for ${MOOD_CHECK_IN}` }).click();
   await page.getByRole('button', { name: /^Edit, Time of day/ }).click();
 

@@ -87,9 +87,7 @@ test('a remote sign-out returns to Sign in and keeps the draft', async ({ page, 
   await phone.launchAs(practitioner);
   await page.getByRole('button', { name: 'Invite a client' }).click();
   await page.getByRole('textbox', { name: 'Client’s name' }).fill('Noah Berg');
-  const { items: authSessions } = await practitioner.http.get('/auth/sessions');
-
-  await practitioner.http.delete(`/auth/sessions/${authSessions.find(({ isCurrent }) => !isCurrent).id}`);
+  await practitioner.revokeOtherAuthSession();
 
   await expect(page.getByText('You’ve been signed out.')).toBeVisible();
   await signIn(page, practitioner);

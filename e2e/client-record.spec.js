@@ -2,10 +2,11 @@ import { readFile } from 'node:fs/promises';
 
 import { PASSWORD } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { getClientRow } from './support/steps';
 
 async function openClientMenu(page, phone, practitioner) {
   await phone.launchAs(practitioner);
-  await page.getByRole('button', { name: /^Maya Okafor/ }).click();
+  await getClientRow(page).click();
   await page.getByRole('button', { name: 'Client options' }).click();
 }
 
@@ -59,14 +60,14 @@ test('an archived client leaves Clients, after a warning about the open help req
   expect((await practitioner.http.get('/links/archived')).items).toMatchObject([{ linkId: client.linkId }]);
 });
 
-test('a client who is archived on another device is replaced by a way back', async ({
+test('a client who is archived on another device is replaced by a button to Clients', async ({
   page,
   phone,
   practitioner,
   client,
 }) => {
   await phone.launchAs(practitioner);
-  await page.getByRole('button', { name: /^Maya Okafor/ }).click();
+  await getClientRow(page).click();
   await page.getByRole('button', { name: /^Next session/ }).waitFor();
 
   await practitioner.http.patch(`/links/${client.linkId}`, { status: 'archived' });

@@ -1,6 +1,7 @@
 import { createClient } from './support/accounts';
 import { signIn } from './support/auth-steps';
 import { expect, test } from './support/fixtures';
+import { getComposer, submitInvitation } from './support/steps';
 import { getMoment, getTimeHeaders } from './support/time';
 
 // Day 8 is yesterday, so that the access tokens of the fixtures, which expire in real time, hold on every day.
@@ -47,19 +48,17 @@ test('every count agrees with its screen through a counselor’s week', async ({
     await setClocks(getTime(1));
     await phone.launchAs(practitioner);
     await getButton('Invite a client').click();
-    await page.getByRole('textbox', { name: 'Client’s name' }).fill(maya.displayName);
-    await page.getByRole('textbox', { name: 'Client’s email' }).fill(maya.email);
-    await getButton('Create invitation').click();
+    await submitInvitation(page, maya.displayName, maya.email);
     await getButton('Copy code').click();
     await getButton('Done').click();
     await expect(getButton('Pending invitations, 1')).toBeVisible();
 
-    await kenji.at(getTime(1)).invitePractitioner(practitioner.email);
-    await lucia.at(getTime(1)).invitePractitioner(practitioner.email);
+    await kenji.backdateTo(getTime(1)).invitePractitioner(practitioner.email);
+    await lucia.backdateTo(getTime(1)).invitePractitioner(practitioner.email);
     await expect(getButton('Pending invitations, 3')).toBeVisible();
     await expectBadge('Notifications', 2);
 
-    await maya.at(getTime(1)).redeemCode(await phone.getClipboardText());
+    await maya.backdateTo(getTime(1)).redeemCode(await phone.getClipboardText());
     await getButton('Pending invitations, 2').click();
     await getButton(`Accept, ${kenji.displayName}`).click();
     await getButton(`Accept, ${lucia.displayName}`).click();
@@ -94,7 +93,7 @@ test('every count agrees with its screen through a counselor’s week', async ({
   });
 
   await test.step('day 1: an answer updates the open screens', async () => {
-    await maya.at(getTime(1)).answerSlot({ mood: 6 });
+    await maya.backdateTo(getTime(1)).answerSlot({ mood: 6 });
     await expect(getFigure('Completion')).toHaveAccessibleName(/100%, 1 of 1 done$/);
     await expectBadge('Entries', 1);
     await goBack();
@@ -104,9 +103,9 @@ test('every count agrees with its screen through a counselor’s week', async ({
 
   await test.step('day 2: a help request and two messages arrived overnight', async () => {
     await suspendUntil(getTime(2), async () => {
-      await maya.at(getTime(2, 8)).answerSlot({ mood: 4, needHelp: 'Can we practice what to say?' });
-      await kenji.at(getTime(2, 9)).sendMessage('I can’t sleep.');
-      await kenji.at(getTime(2, 9, 5)).sendMessage('Could we talk about it?');
+      await maya.backdateTo(getTime(2, 8)).answerSlot({ mood: 4, needHelp: 'Can we practice what to say?' });
+      await kenji.backdateTo(getTime(2, 9)).sendMessage('I can’t sleep.');
+      await kenji.backdateTo(getTime(2, 9, 5)).sendMessage('Could we talk about it?');
     });
     await expect(getRow(maya)).toHaveAccessibleName(/Needs help, 2 done, Average mood 5\.0/);
     await expect(getRow(kenji)).toHaveAccessibleName(/2 unread, Active 2 h ago/);
@@ -115,7 +114,7 @@ test('every count agrees with its screen through a counselor’s week', async ({
     await getRow(maya).click();
     await expectBadge('Entries', 2);
     await getButton('Reply').click();
-    await page.getByRole('textbox', { name: 'Message' }).fill('Of course.');
+    await getComposer(page).fill('Of course.');
     await getButton('Send message').click();
     await expect(page.getByRole('group', { name: /^You: Of course\., 12:00 PM · Sent/ })).toBeVisible();
     await getTab('Overview').click();
@@ -143,7 +142,7 @@ test('every count agrees with its screen through a counselor’s week', async ({
   });
 
   await test.step('day 3: Kenji’s check-in is paused, and a journal is sent without a connection', async () => {
-    await suspendUntil(getTime(3), () => kenji.at(getTime(3, 11)).answerSlot({ mood: 5 }));
+    await suspendUntil(getTime(3), () => kenji.backdateTo(getTime(3, 11)).answerSlot({ mood: 5 }));
     await getRow(kenji).click();
     await getTab('Activities').click();
     await expect(getActivity(CHECK_IN)).toHaveAccessibleName(/Active.*1 of 3 done/);
@@ -161,8 +160,8 @@ test('every count agrees with its screen through a counselor’s week', async ({
 
   await test.step('day 4: the screen that stayed open shows the night’s answer', async () => {
     await suspendUntil(getTime(4), async () => {
-      await kenji.at(getTime(4, 7)).answerSlot({ title: 'Gratitude journal', mood: 8 });
-      await maya.at(getTime(4, 8)).answerSlot({ mood: 7 });
+      await kenji.backdateTo(getTime(4, 7)).answerSlot({ title: 'Gratitude journal', mood: 8 });
+      await maya.backdateTo(getTime(4, 8)).answerSlot({ mood: 7 });
     });
     await expect(getActivity('Gratitude journal')).toHaveAccessibleName(/Completed/);
     await expectBadge('Entries', 2);
@@ -174,19 +173,18 @@ test('every count agrees with its screen through a counselor’s week', async ({
   await test.step('day 5: a session expiry keeps a half-written message and a half-set session', async () => {
     await suspendUntil(getTime(5));
     await getTab('Messages').click();
-    await page.getByRole('textbox', { name: 'Message' }).fill('About your sleep:');
+    await getComposer(page).fill('About your sleep:');
     await getTab('Overview').click();
     await getButton(/^Next session/).click();
     await getButton(/^Time/).click();
     await phone.pickTime('19:30');
 
-    const { items: authSessions } = await practitioner.http.get('/auth/sessions');
-    await practitioner.http.delete(`/auth/sessions/${authSessions.find(({ isCurrent }) => !isCurrent).id}`);
+    await practitioner.revokeOtherAuthSession();
     await signIn(page, practitioner, getTimeHeaders(getTime(5)));
 
     await getRow(kenji).click();
     await getTab('Messages').click();
-    await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('About your sleep:');
+    await expect(getComposer(page)).toHaveValue('About your sleep:');
     await getTab('Overview').click();
     await getButton(/^Next session/).click();
     await expect(getButton(/^Time/)).toHaveAccessibleName('Time, 7:30 PM');
@@ -197,9 +195,9 @@ test('every count agrees with its screen through a counselor’s week', async ({
     await goBack();
   });
 
-  await test.step('day 6: Lucía’s silence is flagged', async () => {
+  await test.step('day 6: Lucía’s missing check-ins are flagged', async () => {
     await expect(getRow(lucia)).toHaveAccessibleName('Lucía Ortega, No activity yet');
-    await suspendUntil(getTime(6), () => maya.at(getTime(6, 8)).answerSlot({ mood: 8 }));
+    await suspendUntil(getTime(6), () => maya.backdateTo(getTime(6, 8)).answerSlot({ mood: 8 }));
     await expect(getRow(lucia)).toHaveAccessibleName(/No check-in for 5 days/);
     await expectBadge('Notifications', 5);
     await getTab('Notifications').click();
@@ -210,7 +208,7 @@ test('every count agrees with its screen through a counselor’s week', async ({
   });
 
   await test.step('day 7: midnight passes while Clients is on screen', async () => {
-    await suspendUntil(getTime(7, 23, 58), () => maya.at(getTime(7, 20)).answerSlot({ mood: 7 }));
+    await suspendUntil(getTime(7, 23, 58), () => maya.backdateTo(getTime(7, 20)).answerSlot({ mood: 7 }));
     await expect(getRow(kenji)).toHaveAccessibleName(/2 done.*Session 7:30 PM/);
     await expect(getRow(maya)).toHaveAccessibleName(/5 done, Average mood 6\.4 out of 10, Active 3 h ago/);
     await expectBadge('Notifications', 1);

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { openClientTab } from './support/steps';
 
 function buildTemplate(label) {
   return {
@@ -11,8 +12,7 @@ function buildTemplate(label) {
 
 async function openEntry({ page, phone, practitioner }, title) {
   await phone.launchAs(practitioner);
-  await page.getByRole('button', { name: /^Maya Okafor/ }).click();
-  await page.getByRole('tab', { name: 'Entries, 1 new' }).click();
+  await openClientTab(page, 'Entries, 1 new');
   await page.getByRole('button', { name: `${title}, New` }).click();
 }
 

@@ -1,14 +1,12 @@
+import { createPdf } from './support/files';
 import { expect, test } from './support/fixtures';
+import { openClientTab } from './support/steps';
 
 const MEGABYTE = 1024 * 1024;
 const PNG_BYTES = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
   'base64',
 );
-
-function createPdf(name, sizeBytes = 1024) {
-  return { name, mimeType: 'application/pdf', buffer: Buffer.concat([Buffer.from('%PDF-1.4\n')], sizeBytes) };
-}
 
 async function shareFile(page, phone, file) {
   await page.getByRole('button', { name: 'Share a file' }).click();
@@ -19,10 +17,9 @@ async function listClientFileNames(client) {
   return (await client.http.get(`/links/${client.linkId}/files`)).items.map(({ name }) => name);
 }
 
-test.beforeEach(async ({ page, phone, practitioner, client }) => {
+test.beforeEach(async ({ page, phone, practitioner, client: _client }) => {
   await phone.launchAs(practitioner);
-  await page.getByRole('button', { name: client.displayName }).click();
-  await page.getByRole('tab', { name: 'Files' }).click();
+  await openClientTab(page, 'Files');
   await page.getByText('No files yet').waitFor();
 });
 

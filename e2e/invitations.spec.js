@@ -1,11 +1,10 @@
 import { createClient, createUniqueEmail } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { getClientRow, submitInvitation } from './support/steps';
 
 async function createInvitation(page, email) {
   await page.getByRole('button', { name: 'Invite client' }).click();
-  await page.getByRole('textbox', { name: 'Client’s name' }).fill('Noah Kim');
-  await page.getByRole('textbox', { name: 'Client’s email' }).fill(email);
-  await page.getByRole('button', { name: 'Create invitation' }).click();
+  await submitInvitation(page, 'Noah Kim', email);
 }
 
 test('acceptance check 2: saving a name and an email creates a pending invitation with a 6-character code and a QR code', async ({
@@ -42,7 +41,7 @@ test('acceptance check 3: Accept makes the client appear on Clients and the invi
 
   await expect(page.getByText('Accepted', { exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByRole('button', { name: /^Maya Okafor/ })).toBeVisible();
+  await expect(getClientRow(page)).toBeVisible();
 });
 
 test('acceptance check 4: Accept on an invitation created 15 days ago shows "This invitation has expired."', async ({
@@ -51,7 +50,7 @@ test('acceptance check 4: Accept on an invitation created 15 days ago shows "Thi
   practitioner,
 }) => {
   const client = await createClient();
-  await client.daysAgo(15).invitePractitioner(practitioner.email);
+  await client.backdateByDays(15).invitePractitioner(practitioner.email);
   await phone.launchAs(practitioner);
   await page.getByRole('button', { name: 'Expired invitations' }).click();
 
@@ -92,5 +91,5 @@ test('scanning a client’s QR code adds the client', async ({ page, phone, prac
 
   await phone.scanQrCode(`midweek://invite/${code}`);
 
-  await expect(page.getByRole('button', { name: /^Maya Okafor/ })).toBeVisible();
+  await expect(getClientRow(page)).toBeVisible();
 });

@@ -1,10 +1,11 @@
 import moment from 'moment-timezone';
 
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/steps';
 
 async function openLibrary(page, phone, practitioner) {
   await phone.launchAs(practitioner);
-  await page.getByRole('tab', { name: 'Library' }).click();
+  await openTab(page, 'Library');
 }
 
 async function createOwnTemplate(practitioner) {

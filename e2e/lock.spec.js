@@ -1,8 +1,8 @@
 import { PASSWORD } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { getClientRow } from './support/steps';
 
 const getLockHeading = (page) => page.getByRole('heading', { name: 'Midweek is locked' });
-const getClientRow = (page) => page.getByRole('button', { name: /Maya Okafor/ });
 
 test.beforeEach(async ({ page, phone, practitioner, client }) => {
   await practitioner.http.patch('/me', { autoLockMinutes: 2 });
@@ -12,7 +12,7 @@ test.beforeEach(async ({ page, phone, practitioner, client }) => {
   await phone.setBiometrics('reject');
 });
 
-async function stayInBackground(page, phone, duration) {
+async function suspendApp(page, phone, duration) {
   await phone.sendToBackground();
   await page.clock.fastForward(duration);
   await phone.bringToForeground();
@@ -26,7 +26,7 @@ async function unlockWithPassword(page) {
 
 test.describe('acceptance check 12: after the auto-lock delay in the background', () => {
   test.beforeEach(async ({ page, phone }) => {
-    await stayInBackground(page, phone, '02:01');
+    await suspendApp(page, phone, '02:01');
     await getLockHeading(page).waitFor();
   });
 
@@ -58,7 +58,7 @@ test.describe('acceptance check 12: after the auto-lock delay in the background'
 });
 
 test('a return before the delay needs no unlock', async ({ page, phone }) => {
-  await stayInBackground(page, phone, '01:00');
+  await suspendApp(page, phone, '01:00');
 
   await expect(getClientRow(page)).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { createClient, createUniqueEmail } from './support/accounts';
 import { signUp } from './support/auth-steps';
 import { expect, test } from './support/fixtures';
+import { openTab, submitInvitation } from './support/steps';
 
 const JOURNAL_TEXT = 'My sister called just to ask how I was.';
 
@@ -12,9 +13,7 @@ test('a new practitioner signs up, links a client, sends an activity and reads t
 
   await test.step('invite the client, who redeems the code', async () => {
     await page.getByRole('button', { name: 'Invite a client' }).click();
-    await page.getByRole('textbox', { name: 'Client’s name' }).fill('Noah Kim');
-    await page.getByRole('textbox', { name: 'Client’s email' }).fill(client.email);
-    await page.getByRole('button', { name: 'Create invitation' }).click();
+    await submitInvitation(page, 'Noah Kim', client.email);
     await page.getByRole('button', { name: 'Copy code' }).click();
     await page.getByRole('button', { name: 'Done' }).click();
     await client.redeemCode(await phone.getClipboardText());
@@ -22,7 +21,7 @@ test('a new practitioner signs up, links a client, sends an activity and reads t
 
   await test.step('send Gratitude journal, which the client answers', async () => {
     await page.getByRole('button', { name: /^Noah Kim/ }).click();
-    await page.getByRole('tab', { name: 'Activities' }).click();
+    await openTab(page, 'Activities');
     await page.getByRole('button', { name: 'Send an activity' }).last().click();
     await page.getByRole('button', { name: 'Send Gratitude journal' }).click();
     await expect.poll(client.getSlots).toHaveLength(1);
@@ -30,7 +29,7 @@ test('a new practitioner signs up, links a client, sends an activity and reads t
   });
 
   await test.step('read the overview', async () => {
-    await page.getByRole('tab', { name: 'Overview' }).click();
+    await openTab(page, 'Overview');
     await expect(page.getByText('8.0 / 10')).toBeInViewport();
     await expect(page.getByText('100%')).toBeVisible();
   });

@@ -1,26 +1,14 @@
+import { createPdf } from './support/files';
 import { expect, test } from './support/fixtures';
+import { getClientRow, getComposer, openClientTab, openTab, sendMessage } from './support/steps';
 
-const PDF = { name: 'План 测试.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4\n%%EOF\n') };
-
-const getClientRow = (page) => page.getByRole('button', { name: /^Maya Okafor/ });
-const getComposer = (page) => page.getByRole('textbox', { name: 'Message' });
 const getOwnMessage = (page, text, status) =>
   page.getByRole('group', { name: new RegExp(`^You: ${text}, .*${status}$`) });
 const getStoredTexts = async (client) => (await client.getMessages()).map(({ text }) => text);
 
-async function openMessages(page) {
-  await getClientRow(page).click();
-  await page.getByRole('tab', { name: /^Messages/ }).click();
-}
-
 async function openEmptyThread(page) {
-  await openMessages(page);
+  await openClientTab(page, 'Messages');
   await expect(page.getByText('No messages yet')).toBeVisible();
-}
-
-async function sendMessage(page, text) {
-  await getComposer(page).fill(text);
-  await page.getByRole('button', { name: 'Send message' }).click();
 }
 
 test.beforeEach(async ({ client, page, phone, practitioner }) => {
@@ -46,23 +34,23 @@ test('acceptance check 9: in airplane mode a message is queued, then delivered o
 });
 
 test('acceptance check 11: with messaging off in Settings, Messages shows a note and no composer', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('switch', { name: /^Messaging/ }).click();
-  await page.getByRole('tab', { name: 'Clients' }).click();
+  await openTab(page, 'Clients');
 
-  await openMessages(page);
+  await openClientTab(page, 'Messages');
 
   await expect(page.getByText('Messaging is off', { exact: true })).toBeVisible();
   await expect(getComposer(page)).toHaveCount(0);
 });
 
-test('a conversation runs both ways, with live unread counts, typing and read receipts', async ({ client, page }) => {
+test('a conversation runs both ways, with live unread counts and read receipts', async ({ client, page }) => {
   await client.sendMessage('Could we talk about work?');
   await expect(getClientRow(page)).toContainText('1 unread');
   await getClientRow(page).click();
   await client.sendMessage('It was a hard week');
 
-  await page.getByRole('tab', { name: 'Messages, 2 new' }).click();
+  await openTab(page, 'Messages, 2 new');
   await expect(page.getByText('It was a hard week')).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Messages', exact: true })).toBeVisible();
   expect((await client.getMessages()).map(({ readBy }) => readBy.length)).toEqual([1, 1]);
@@ -71,8 +59,16 @@ test('a conversation runs both ways, with live unread counts, typing and read re
   await expect(getOwnMessage(page, 'Of course', 'Sent')).toBeVisible();
   await client.readMessages();
   await expect(getOwnMessage(page, 'Of course', 'Read')).toBeVisible();
-  await client.sendTyping();
-  await expect(page.getByText('Maya is typing…')).toBeVisible();
+});
+
+test('the thread shows that the client is typing', async ({ client, page }) => {
+  await openEmptyThread(page);
+
+  // The app receives `typing` only after it has joined the channel, so the event is repeated.
+  await expect(async () => {
+    await client.sendTyping();
+    await expect(page.getByText('Maya is typing…')).toBeVisible({ timeout: 2_000 });
+  }).toPass();
 });
 
 test('queued messages survive a relaunch, and missed ones appear after the reconnect', async ({
@@ -87,7 +83,7 @@ test('queued messages survive a relaunch, and missed ones appear after the recon
   await client.sendMessage('Sent meanwhile');
 
   await phone.relaunch();
-  await openMessages(page);
+  await openClientTab(page, 'Messages');
   await expect(getOwnMessage(page, 'Second', 'Queued')).toBeVisible();
   await phone.setAirplaneMode(false);
 
@@ -142,7 +138,7 @@ test('an attachment reaches the client, and becomes "File removed" once deleted'
 }) => {
   await openEmptyThread(page);
   await page.getByRole('button', { name: 'Attach a file' }).click();
-  await phone.pickFile(PDF, () => page.getByRole('button', { name: 'Choose a PDF' }).click());
+  await phone.pickFile(createPdf('План 测试.pdf'), () => page.getByRole('button', { name: 'Choose a PDF' }).click());
 
   await sendMessage(page, 'Our plan');
   await expect(getOwnMessage(page, 'Our plan', 'Sent')).toBeVisible();
@@ -164,8 +160,7 @@ test('4,000 emoji are delivered', async ({ client, page }) => {
 test('a reply quotes its entry, and the quote opens that entry', async ({ client, page, practitioner }) => {
   await practitioner.assignTemplate(client, 'Gratitude journal');
   const response = await client.answerSlot({ text: 'A walk with my sister' });
-  await getClientRow(page).click();
-  await page.getByRole('tab', { name: /^Entries/ }).click();
+  await openClientTab(page, /^Entries/);
   await page
     .getByRole('button', { name: /Gratitude journal/ })
     .last()

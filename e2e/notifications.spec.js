@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/steps';
 
 const JOURNAL_TEXT = 'I walked by the river with my sister.';
 
@@ -66,7 +67,7 @@ test('the list fills while the permission is denied', async ({ page, phone, prac
   await phone.setNotificationPermission('denied');
 
   await client.sendMessage('Could we move Thursday?');
-  await page.getByRole('tab', { name: 'Notifications, 1 new' }).click();
+  await openTab(page, 'Notifications, 1 new');
 
   await expect(page.getByRole('button', { name: /New message, Maya Okafor/ })).toBeVisible();
 });
@@ -75,7 +76,7 @@ test('a message notification opens the conversation', async ({ page, phone, prac
   await client.sendMessage('Could we move Thursday?');
   await phone.launchAs(practitioner);
 
-  await page.getByRole('tab', { name: 'Notifications' }).click();
+  await openTab(page, 'Notifications');
   await page.getByRole('button', { name: 'New message' }).click();
 
   await expect(page.getByText('Could we move Thursday?')).toBeVisible();
@@ -85,7 +86,7 @@ test('marking all as read clears the badge', async ({ page, phone, practitioner,
   await client.sendMessage('Could we move Thursday?');
   await phone.launchAs(practitioner);
 
-  await page.getByRole('tab', { name: 'Notifications, 1 new' }).click();
+  await openTab(page, 'Notifications, 1 new');
   await page.getByRole('button', { name: 'Mark all as read' }).click();
 
   await expect(page.getByRole('tab', { name: 'Notifications', exact: true })).toBeVisible();

@@ -1,14 +1,14 @@
 import { createHttpClient } from '../dev/simulator/http-client.mjs';
 import { expect, test } from './support/fixtures';
 import { serverUrl } from './support/settings';
+import { getClientRow, getComposer } from './support/steps';
 import { getBackdatingHeaders, getDate, getMoment } from './support/time';
 
 const HELP_TEXT = 'Can we practice what to say?';
 
-const tapClient = (page) => page.getByRole('button', { name: /^Maya Okafor/ }).click();
 const getSessionStart = (dayOffset, hour = 14) => getMoment(dayOffset).hour(hour).startOf('hour');
 
-async function askForHelp(practitioner, client) {
+async function createHelpRequest(practitioner, client) {
   await practitioner.assignTemplate(client, 'Daily mood check-in');
   return client.answerSlot({ needHelp: HELP_TEXT });
 }
@@ -20,7 +20,7 @@ async function editWeeklySession({ page, phone, practitioner, client }) {
     sessionIntervalWeeks: 1,
   });
   await phone.launchAs(practitioner);
-  await tapClient(page);
+  await getClientRow(page).click();
   await page.getByRole('button', { name: /^Next session/ }).click();
 }
 
@@ -59,17 +59,17 @@ test('acceptance check 8: with the session 7 days out, 5 of 7 mood responses sho
   }
   await phone.launchAs(practitioner);
 
-  await tapClient(page);
+  await getClientRow(page).click();
 
   await expect(page.getByRole('img', { name: /^Average mood/ })).toContainText('6.4');
   await expect(page.getByRole('img', { name: /^Completion/ })).toContainText('71%');
 });
 
 test('a client’s overview is 1 tap from Clients', async ({ page, phone, practitioner, client }) => {
-  await askForHelp(practitioner, client);
+  await createHelpRequest(practitioner, client);
   await phone.launchAs(practitioner);
 
-  await tapClient(page);
+  await getClientRow(page).click();
 
   await expect(page.getByRole('tab', { name: 'Overview', selected: true })).toBeVisible();
   await expect(page.getByText(`“${HELP_TEXT}”`)).toBeInViewport();
@@ -81,12 +81,12 @@ test('replying to a help request is 2 taps from Clients, plus typing and Send', 
   practitioner,
   client,
 }) => {
-  const response = await askForHelp(practitioner, client);
+  const response = await createHelpRequest(practitioner, client);
   await phone.launchAs(practitioner);
 
-  await tapClient(page);
+  await getClientRow(page).click();
   await page.getByRole('button', { name: 'Reply' }).click();
-  await expect(page.getByRole('textbox', { name: 'Message' })).toBeFocused();
+  await expect(getComposer(page)).toBeFocused();
   await page.keyboard.type('Of course.');
   await page.getByRole('button', { name: 'Send message' }).click();
 
@@ -99,10 +99,10 @@ test('addressing a help request takes the client out of Needs attention', async 
   practitioner,
   client,
 }) => {
-  await askForHelp(practitioner, client);
+  await createHelpRequest(practitioner, client);
   await phone.launchAs(practitioner);
   await expect(page.getByRole('heading', { name: 'Needs attention' })).toBeVisible();
-  await tapClient(page);
+  await getClientRow(page).click();
 
   await page.getByRole('button', { name: 'Mark as addressed' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
@@ -118,7 +118,7 @@ test('a session that repeats every 2 weeks is followed by the next one', async (
   client,
 }) => {
   await phone.launchAs(practitioner);
-  await tapClient(page);
+  await getClientRow(page).click();
   await page.getByRole('button', { name: /^Next session/ }).click();
 
   await page.getByRole('button', { name: /^Date/ }).click();

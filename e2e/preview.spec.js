@@ -61,7 +61,7 @@ test('a push reaches the home screen while the app is in the background', async 
 test('a backdated request dates its record in the past', async ({ practitioner }) => {
   const invitation = { inviteeName: 'Noah Feldman', inviteeEmail: 'noah@example.com' };
 
-  await practitioner.daysAgo(15).http.post('/invitations', invitation);
+  await practitioner.backdateByDays(15).http.post('/invitations', invitation);
 
   expect((await practitioner.http.get('/invitations')).items).toMatchObject([{ status: 'expired' }]);
 });

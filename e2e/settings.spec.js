@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { getClientRow, getComposer, openClientTab, openTab } from './support/steps';
 
 test('the availability note reaches the companion app with the crisis notice', async ({
   page,
@@ -7,7 +8,7 @@ test('the availability note reaches the companion app with the crisis notice', a
   client,
 }) => {
   await phone.launchAs(practitioner);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name: 'Availability note' }).click();
 
   await page.getByLabel('Your note').fill('I reply on weekdays.');
@@ -23,26 +24,25 @@ test('the availability note reaches the companion app with the crisis notice', a
 test('a restored client is back on Clients', async ({ page, phone, practitioner, client }) => {
   await practitioner.http.patch(`/links/${client.linkId}`, { status: 'archived' });
   await phone.launchAs(practitioner);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name: 'Archived clients' }).click();
 
   await page.getByRole('button', { name: 'Restore Maya Okafor' }).click();
   await page.getByText('No archived clients').waitFor();
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('tab', { name: 'Clients' }).click();
+  await openTab(page, 'Clients');
 
-  await expect(page.getByRole('button', { name: /^Maya Okafor/ })).toBeVisible();
+  await expect(getClientRow(page)).toBeVisible();
 });
 
-test('signing out warns about an unsent message', async ({ page, phone, practitioner, client }) => {
+test('signing out warns about an unsent message', async ({ page, phone, practitioner, client: _client }) => {
   await phone.launchAs(practitioner);
-  await page.getByRole('button', { name: client.displayName }).click();
-  await page.getByRole('tab', { name: 'Messages' }).click();
-  await page.getByRole('textbox', { name: 'Message' }).fill('See you on Monday.');
+  await openClientTab(page, 'Messages');
+  await getComposer(page).fill('See you on Monday.');
   await phone.setAirplaneMode(true);
   await page.getByRole('button', { name: 'Send message' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
 
   await page.getByRole('button', { name: 'Sign out' }).click();
 

@@ -1,9 +1,8 @@
 export function createFakeLocale() {
   const locale = {
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    is24HourClock: false,
     getTimeZone: () => locale.timeZone,
-    uses24HourClock: () => locale.is24HourClock,
+    uses24HourClock: () => false,
   };
   return locale;
 }

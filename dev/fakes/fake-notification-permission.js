@@ -1,12 +1,11 @@
-/** Assign `status`, and `promptAnswer` for the answer to a request that is made while it is `undetermined`. */
+/** Assign `status`. A request that is made while it is `undetermined` is granted. */
 export function createFakeNotificationPermission() {
   const permission = {
     status: 'granted',
-    promptAnswer: 'granted',
     getStatus: async () => permission.status,
     async request() {
       if (permission.status === 'undetermined') {
-        permission.status = permission.promptAnswer;
+        permission.status = 'granted';
       }
       return permission.status;
     },

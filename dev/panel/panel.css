@@ -2,7 +2,7 @@ body:has(.panel) {
   background: light-dark(#dde3e7, #11171a);
 }
 
-.workbench {
+.desktop-layout {
   display: flex;
   box-sizing: border-box;
   align-items: center;

@@ -14,17 +14,17 @@ export function createUniqueEmail() {
   return `test-${randomUUID().slice(0, 8)}@example.com`;
 }
 
-/** The returned account has `createMethods`' methods. `daysAgo(n)` and `at(moment)` give the same, acting in the past. */
+/** The returned account has `createMethods`' methods. Those of `backdateByDays` and `backdateTo` act in the past. */
 async function createAccount(specification, createMethods) {
   const account = { email: createUniqueEmail(), timeZone: TIME_ZONE, ...specification };
   const { accountId, accessToken } = await devApi.createAccount(account);
-  const withHeaders = (headers) => createMethods({ apiUrl: serverUrl, accessToken, headers });
+  const createMethodsWithHeaders = (headers) => createMethods({ apiUrl: serverUrl, accessToken, headers });
   return {
     ...account,
-    ...withHeaders({}),
+    ...createMethodsWithHeaders({}),
     id: accountId,
-    daysAgo: (dayCount) => withHeaders(getBackdatingHeaders(dayCount)),
-    at: (time) => withHeaders(getTimeHeaders(time)),
+    backdateByDays: (dayCount) => createMethodsWithHeaders(getBackdatingHeaders(dayCount)),
+    backdateTo: (time) => createMethodsWithHeaders(getTimeHeaders(time)),
   };
 }
 
@@ -51,6 +51,12 @@ function createPractitionerMethods({ apiUrl, accessToken, headers }) {
       const { code } = await http.post('/invitations', { inviteeName: client.displayName, inviteeEmail: client.email });
       const link = await client.http.post('/companion/invitations/redeem', { code }, { headers });
       return { ...client, linkId: link.id, channelId: link.chatChannelId };
+    },
+
+    /** Signs out the phone, whose auth session is the only one besides this account's own. */
+    async revokeOtherAuthSession() {
+      const { items: authSessions } = await http.get('/auth/sessions');
+      await http.delete(`/auth/sessions/${authSessions.find(({ isCurrent }) => !isCurrent).id}`);
     },
 
     async assignTemplate({ linkId }, title, request = {}) {

@@ -41,12 +41,6 @@ export function createPhone(page, { hasSystemBars = false } = {}) {
     tapPush: (title) =>
       page.getByRole('region', { name: 'Home screen' }).getByRole('button', { name: title }).first().click(),
     getClipboardText: () => page.evaluate(() => window.services.clipboard.text),
-    /** Everything that the app has written to the unencrypted key-value storage, as one string. */
-    dumpStorage: () =>
-      page.evaluate(() => {
-        const { entries } = window.services.keyValueStorage;
-        return JSON.stringify(entries.keys().map((key) => [key, entries.get(key)]));
-      }),
 
     pickDate: (date) => confirmPicker('Date', date),
     pickTime: (time) => confirmPicker('Time', time),

@@ -3,7 +3,7 @@ import { array, object, string } from 'yup';
 
 import { createTextRule } from '@/forms/rules';
 import { i18n } from '@/i18n';
-import { countCodePoints } from '@/utils/text';
+import { collapseWhitespace, countCodePoints } from '@/utils/text';
 
 import { hasOptions, PROMPT_TYPES } from './prompt-types';
 
@@ -92,11 +92,6 @@ export function convertValuesToContent({ durationText, ...values }) {
       options: hasOptions(type) ? parseOptions({ type, optionsText }) : null,
     })),
   };
-}
-
-// The server refuses control characters in single-line text, and pasted text can contain tabs.
-function collapseWhitespace(text) {
-  return text.replace(/\s+/g, ' ').trim();
 }
 
 function parseOptions({ type, optionsText }) {

@@ -78,10 +78,19 @@ test('the lock aborts the download, so that no share sheet opens above it', asyn
   const environment = await openMenu();
   const { signal } = await startPendingDownload(environment);
   environment.services.biometrics.isAccepted = false;
-  await setAppState(environment.services, 'background');
+  await setAppState(environment.services, 'inactive');
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 6 * MINUTE_MS);
 
   await setAppState(environment.services, 'active');
+
+  expect(signal.aborted).toBe(true);
+});
+
+test('leaving the app aborts the download', async () => {
+  const environment = await openMenu();
+  const { signal } = await startPendingDownload(environment);
+
+  await setAppState(environment.services, 'background');
 
   expect(signal.aborted).toBe(true);
 });

@@ -18,8 +18,8 @@ async function fillInvitation(name, email) {
   return { ...environment, ...app };
 }
 
-test('pasted whitespace is trimmed', async () => {
-  const { api } = await fillInvitation(' Noah Kim ', 'noah@example.com ');
+test('pasted whitespace is trimmed and collapsed', async () => {
+  const { api } = await fillInvitation(' Noah\tKim ', 'noah@example.com ');
   api.onPost('/invitations').reply(201, buildInvitation());
 
   await pressButton('Create invitation');
@@ -36,6 +36,16 @@ test('a malformed email is refused under its field', async () => {
   await pressButton('Create invitation');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Enter an email like name@example.com.');
+});
+
+test('an email that only the server refuses is reported under its field', async () => {
+  const { api } = await fillInvitation('Noah Kim', 'noah@example..com');
+  api.onPost('/invitations').reply(422, { code: 'validation_failed', fields: { inviteeEmail: 'expected an email' } });
+
+  await pressButton('Create invitation');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^This wasn’t accepted/);
+  expect(screen.getByLabelText('Client’s email')).toHaveProp('aria-invalid', true);
 });
 
 test('an email that already has a link is refused under its field', async () => {

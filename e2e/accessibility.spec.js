@@ -1,6 +1,6 @@
 import axe from 'axe-core';
 
-import { declareTourTests, waitForLayout } from './catalog/catalog';
+import { declareScenarioTests, waitForLayout } from './catalog/catalog';
 import { expect, test } from './support/fixtures';
 
 const AXE_OPTIONS = {
@@ -22,7 +22,7 @@ async function findViolations(page, colorScheme) {
 test.describe('axe finds no violation', () => {
   test.beforeEach(({ page }) => page.addInitScript(axe.source));
 
-  declareTourTests(async ({ page, stateName }) => {
+  declareScenarioTests(async ({ page, stateName }) => {
     for (const colorScheme of ['dark', 'light']) {
       expect.soft(await findViolations(page, colorScheme), `${stateName}, ${colorScheme}`).toEqual([]);
     }

@@ -1,9 +1,9 @@
-// `npm run screenshots`: saves each state of the catalog as screenshots/TOUR/STATE.WIDTH-SCHEME.png.
-import { declareTourTests, waitForLayout } from './catalog/catalog';
+// `npm run screenshots`: saves each state of the catalog as screenshots/SCENARIO/STATE.WIDTH-SCHEME.png.
+import { declareScenarioTests, waitForLayout } from './catalog/catalog';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
-declareTourTests(async ({ page, tourName, stateName, anchor }) => {
+declareScenarioTests(async ({ page, scenarioName, stateName, anchor }) => {
   const defaultViewport = page.viewportSize();
 
   for (const viewport of [defaultViewport, SMALL_VIEWPORT]) {
@@ -13,7 +13,7 @@ declareTourTests(async ({ page, tourName, stateName, anchor }) => {
       await waitForLayout(page);
       await anchor?.scrollIntoViewIfNeeded();
       await waitForLayout(page);
-      await page.screenshot({ path: `screenshots/${tourName}/${stateName}.${viewport.width}-${colorScheme}.png` });
+      await page.screenshot({ path: `screenshots/${scenarioName}/${stateName}.${viewport.width}-${colorScheme}.png` });
     }
   }
   await page.setViewportSize(defaultViewport);

@@ -1,34 +1,34 @@
 import { test } from '../support/fixtures';
-import { ACTIVITY_TOURS } from './activity-tours';
-import { AUTH_TOURS } from './auth-tours';
-import { CLIENT_TOURS } from './client-tours';
+import { ACTIVITY_SCENARIOS } from './activity-scenarios';
+import { AUTH_SCENARIOS } from './auth-scenarios';
+import { CLIENT_SCENARIOS } from './client-scenarios';
 import { createDriver } from './driver';
-import { LONG_TEXT_TOURS } from './long-text-tours';
-import { RECORD_TOURS } from './record-tours';
-import { SETTINGS_TOURS } from './settings-tours';
+import { LONG_TEXT_SCENARIOS } from './long-text-scenarios';
+import { RECORD_SCENARIOS } from './record-scenarios';
+import { SETTINGS_SCENARIOS } from './settings-scenarios';
 
-const TOUR_TIMEOUT_MS = 180_000;
+const SCENARIO_TIMEOUT_MS = 180_000;
 const LAYOUT_FRAME_COUNT = 3;
 
-// A tour launches the app once and passes through the states of a few related screens.
-const TOURS = {
-  ...AUTH_TOURS,
-  ...CLIENT_TOURS,
-  ...RECORD_TOURS,
-  ...ACTIVITY_TOURS,
-  ...SETTINGS_TOURS,
-  ...LONG_TEXT_TOURS,
+// A scenario launches the app once and passes through the states of a few related screens.
+const SCENARIOS = {
+  ...AUTH_SCENARIOS,
+  ...CLIENT_SCENARIOS,
+  ...RECORD_SCENARIOS,
+  ...ACTIVITY_SCENARIOS,
+  ...SETTINGS_SCENARIOS,
+  ...LONG_TEXT_SCENARIOS,
 };
 
-/** Declares one test per tour, which awaits `onState({ page, tourName, stateName, anchor })` in each state. */
-export function declareTourTests(onState) {
+/** Declares one test per scenario, which awaits `onState({ page, scenarioName, stateName, anchor })` in each state. */
+export function declareScenarioTests(onState) {
   test.use({ reducedMotion: 'reduce' });
-  test.describe.configure({ timeout: TOUR_TIMEOUT_MS });
+  test.describe.configure({ timeout: SCENARIO_TIMEOUT_MS });
 
-  for (const [tourName, runTour] of Object.entries(TOURS)) {
-    test(tourName, async ({ page, phone, practitioner }) => {
-      const app = createDriver(page, phone, (stateName, anchor) => onState({ page, tourName, stateName, anchor }));
-      await runTour({ app, page, phone, practitioner });
+  for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
+    test(scenarioName, async ({ page, phone, practitioner }) => {
+      const app = createDriver(page, phone, (stateName, anchor) => onState({ page, scenarioName, stateName, anchor }));
+      await runScenario({ app, page, phone, practitioner });
     });
   }
 }

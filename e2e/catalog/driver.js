@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'];
 
 /**
- * The steps that a tour is written in.
+ * The steps that a scenario is written in.
  *
  * @param {(name: string, anchor?: import('@playwright/test').Locator) => Promise<void>} onState
  *   Receives each state while it is on screen. `anchor` is an element to scroll to.

@@ -1,8 +1,9 @@
 import logins from '../../server/dev/logins.json';
 import { createClient, createPractitioner } from '../support/accounts';
+import { createPdf } from '../support/files';
 import { getDate, getMoment } from '../support/time';
 
-/** The practitioner of the dev server's sample data. Tours share the account, so they save nothing in it. */
+/** The practitioner of the dev server's sample data. Scenarios share the account, so they save nothing in it. */
 export const [SEEDED_PRACTITIONER] = logins.practitioners;
 
 // The names and the title have 60 characters, the longest name that the app accepts.
@@ -13,10 +14,6 @@ export const LONG_TEXT =
   'myself that the whole family was disappointed in me. I tried the breathing exercise twice, and it helped a little ' +
   'the second time, but I still lay awake until three: https://example.com/articles/why-we-replay-conversations-at-night';
 const LONG_EMAIL_PREFIX = 'maria-alexandrina.konstantinopoulou-featherstonehaugh';
-
-export function createPdf(name) {
-  return { name, mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4\n') };
-}
 
 /** A new practice with one client, in which every name and text is long. */
 export async function createLongTextPractice() {

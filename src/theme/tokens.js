@@ -67,7 +67,7 @@ export const DARK_COLORS = {
   pressed: 'rgba(233, 238, 241, 0.12)',
 };
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const RADIUS = { control: 8, card: 12, sheet: 20, pill: 999 };
 

@@ -10,15 +10,20 @@ import { SPACING } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 import { joinDetails } from '@/utils/text';
 
-const INCOMING_LOOK = { background: 'neutralTint', foreground: 'text', detail: 'secondaryText' };
-const PENDING_LOOK = { background: 'primaryTint', foreground: 'text', detail: 'secondaryText', icon: 'clock-outline' };
-const STORED_LOOK = { background: 'ownBubble', foreground: 'onHeader', detail: 'onHeader' };
-const LOOKS_BY_STATUS = {
-  queued: PENDING_LOOK,
-  sending: PENDING_LOOK,
+const INCOMING_APPEARANCE = { background: 'neutralTint', foreground: 'text', detail: 'secondaryText' };
+const PENDING_APPEARANCE = {
+  background: 'primaryTint',
+  foreground: 'text',
+  detail: 'secondaryText',
+  icon: 'clock-outline',
+};
+const STORED_APPEARANCE = { background: 'ownBubble', foreground: 'onHeader', detail: 'onHeader' };
+const APPEARANCES_BY_STATUS = {
+  queued: PENDING_APPEARANCE,
+  sending: PENDING_APPEARANCE,
   failed: { background: 'dangerTint', foreground: 'text', detail: 'danger', icon: 'alert-circle-outline' },
-  sent: { ...STORED_LOOK, icon: 'check' },
-  read: { ...STORED_LOOK, icon: 'check-all' },
+  sent: { ...STORED_APPEARANCE, icon: 'check' },
+  read: { ...STORED_APPEARANCE, icon: 'check-all' },
 };
 
 /** `message` is the result of `describeEntry`. */
@@ -27,7 +32,7 @@ export function MessageBubble({ message, linkId, clientName }) {
   const colors = useColors();
   const { formatTime } = useDateFormatter();
   const { text, attachment, isAttachmentRemoved, quote, isOwn, sentAt, status } = message;
-  const look = isOwn ? LOOKS_BY_STATUS[status] : INCOMING_LOOK;
+  const appearance = isOwn ? APPEARANCES_BY_STATUS[status] : INCOMING_APPEARANCE;
   const details = joinDetails(sentAt && formatTime(sentAt), status && t(`messages.status.${status}`));
   const summary = t('messages.summary', {
     sender: isOwn ? t('messages.you') : clientName,
@@ -41,30 +46,30 @@ export function MessageBubble({ message, linkId, clientName }) {
         styles.bubble,
         isOwn ? styles.own : styles.incoming,
         attachment && styles.withAttachment,
-        { backgroundColor: colors[look.background] },
+        { backgroundColor: colors[appearance.background] },
       ]}
     >
-      {quote ? <QuotedEntry color={look.foreground} linkId={linkId} quote={quote} /> : null}
+      {quote ? <QuotedEntry color={appearance.foreground} linkId={linkId} quote={quote} /> : null}
       {attachment ? <MessageAttachment file={attachment} linkId={linkId} /> : null}
       {isAttachmentRemoved ? (
         <View style={styles.line}>
-          <Icon color={look.detail} name="file-remove-outline" size={18} />
-          <Text color={look.detail} style={styles.removed} variant="note">
+          <Icon color={appearance.detail} name="file-remove-outline" size={18} />
+          <Text color={appearance.detail} style={styles.removed} variant="note">
             {t('messages.fileRemoved')}
           </Text>
         </View>
       ) : null}
       <View accessible aria-label={summary} role="group">
         {text ? (
-          <Text selectable color={look.foreground}>
+          <Text selectable color={appearance.foreground}>
             {text}
           </Text>
         ) : null}
         <View style={[styles.line, styles.details]}>
-          <Text color={look.detail} style={styles.detailText} variant="caption">
+          <Text color={appearance.detail} style={styles.detailText} variant="caption">
             {details}
           </Text>
-          {look.icon ? <Icon color={look.detail} name={look.icon} size={14} /> : null}
+          {appearance.icon ? <Icon color={appearance.detail} name={appearance.icon} size={14} /> : null}
         </View>
       </View>
     </View>

@@ -1,7 +1,7 @@
 import { createUniqueEmail, devApi, PASSWORD } from '../support/accounts';
 import { getAuthenticatorCode, submitCredentials } from '../support/auth-steps';
 
-export const AUTH_TOURS = {
+export const AUTH_SCENARIOS = {
   async 'sign-in'({ app, page, phone, practitioner }) {
     await phone.launchSignedOut();
     await app.captureState('sign-in', 'Sign in');

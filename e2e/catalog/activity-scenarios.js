@@ -1,6 +1,6 @@
 import { LONG_TEXT, SEEDED_PRACTITIONER } from './practices';
 
-export const ACTIVITY_TOURS = {
+export const ACTIVITY_SCENARIOS = {
   async library({ app, phone }) {
     await app.captureQueryStates('library', /\/templates$/, async () => {
       await phone.launchAs(SEEDED_PRACTITIONER);

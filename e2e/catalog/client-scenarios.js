@@ -1,7 +1,7 @@
 import { createClient, PASSWORD } from '../support/accounts';
 import { LONG_NAME, SEEDED_PRACTITIONER } from './practices';
 
-export const CLIENT_TOURS = {
+export const CLIENT_SCENARIOS = {
   async clients({ app, phone }) {
     await app.captureQueryStates('clients', /\/clients$/, () => phone.launchAs(SEEDED_PRACTITIONER));
     await app.captureState('clients', 'Needs attention');

@@ -1,12 +1,13 @@
+import { createPdf } from '../support/files';
 import { getDate } from '../support/time';
-import { createPdf, LONG_TEXT, SEEDED_PRACTITIONER } from './practices';
+import { LONG_TEXT, SEEDED_PRACTITIONER } from './practices';
 
 async function openSeededClient({ app, phone }) {
   await phone.launchAs(SEEDED_PRACTITIONER);
   await app.openClient('Maya Okafor');
 }
 
-export const RECORD_TOURS = {
+export const RECORD_SCENARIOS = {
   async overview({ app, phone }) {
     await app.captureQueryStates('overview', /\/overview$/, () => openSeededClient({ app, phone }));
     await app.captureState('overview', 'Every week');

@@ -1,7 +1,7 @@
 import { PASSWORD } from '../support/accounts';
 import { LONG_TEXT, SEEDED_PRACTITIONER } from './practices';
 
-export const SETTINGS_TOURS = {
+export const SETTINGS_SCENARIOS = {
   async notifications({ app, phone }) {
     await app.captureQueryStates('notifications', /\/notifications$/, async () => {
       await phone.launchAs(SEEDED_PRACTITIONER);

@@ -1,6 +1,6 @@
 import { createLongTextPractice, LONG_NAME, LONG_TITLE } from './practices';
 
-export const LONG_TEXT_TOURS = {
+export const LONG_TEXT_SCENARIOS = {
   async 'long-text-home'({ app, phone }) {
     const { practitioner } = await createLongTextPractice();
     await phone.launchAs(practitioner);

@@ -1,5 +1,6 @@
 """The unit of work: one database transaction for each request, socket event or command."""
 
+import asyncio
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
@@ -40,17 +41,24 @@ def create_runtime(settings: Settings, services: Services, event_publisher: Even
 
 
 class Context:
-    def __init__(self, runtime: Runtime, db_session: AsyncSession, ip_address: str | None) -> None:
+    def __init__(self, runtime: Runtime, ip_address: str | None) -> None:
         self.runtime = runtime
         self.settings = runtime.settings
         self.services = runtime.services
         self.event_publisher = runtime.event_publisher
         self.keyring = runtime.keyring
-        self.db_session = db_session
         self.ip_address = ip_address
         self.now = runtime.services.clock.get_current_time()
+        self._db_session: AsyncSession | None = None
         self._commit_callbacks: list[Callable[[], Awaitable[object]]] = []
         self._error_callbacks: list[Callable[[ApiError], Awaitable[object]]] = []
+
+    @property
+    def db_session(self) -> AsyncSession:
+        """Created on first use: a text message is stored without one."""
+        if self._db_session is None:
+            self._db_session = AsyncSession(self.runtime.engine, expire_on_commit=False)
+        return self._db_session
 
     def run_after_commit(self, callback: Callable[[], Awaitable[object]]) -> None:
         """Await `callback` after the next commit. An exception in it is logged and does not fail the request."""
@@ -62,7 +70,8 @@ class Context:
 
     async def commit(self) -> None:
         """Commit and return the connection to the pool. `open_context` calls this; call it earlier before slow I/O."""
-        await self.db_session.commit()
+        if self._db_session is not None:
+            await self._db_session.commit()
         callbacks, self._commit_callbacks = self._commit_callbacks, []
         for callback in callbacks:
             try:
@@ -77,18 +86,25 @@ class Context:
             await callback(error)
         await self.commit()
 
+    async def close(self) -> None:
+        """Roll back what is not committed. The connection returns to the pool even if the task is cancelled."""
+        if self._db_session is not None:
+            await asyncio.shield(self._db_session.close())
+
 
 @asynccontextmanager
 async def open_context(runtime: Runtime, ip_address: str | None = None) -> AsyncIterator[Context]:
     """Commit when the block ends, or roll back if it raises."""
-    async with AsyncSession(runtime.engine, expire_on_commit=False) as db_session:
-        context = Context(runtime, db_session, ip_address)
-        try:
-            yield context
-        except ApiError as error:
-            await context.handle_api_error(error)
-            raise
+    context = Context(runtime, ip_address)
+    try:
+        yield context
+    except ApiError as error:
+        await context.handle_api_error(error)
+        raise
+    else:
         await context.commit()
+    finally:
+        await context.close()
 
 
 async def open_request_context(request: Request) -> AsyncIterator[Context]:

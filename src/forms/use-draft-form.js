@@ -22,7 +22,7 @@ export function useDraftForm({ draftKey, schema, defaultValues }) {
     // `name` is absent for a reset, which is not the user's input.
     const subscription = watch((values, { name }) => {
       if (name) {
-        // The store freezes what it holds, and the form goes on mutating nested values.
+        // The store freezes what it holds, and the form continues to mutate nested values.
         store.dispatch(draftUpdated({ draftKey, values: JSON.parse(JSON.stringify(values)) }));
       }
     });

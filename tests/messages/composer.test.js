@@ -4,22 +4,14 @@ import { pressButton } from '../support/actions';
 import { createDeferredReply } from '../support/deferred-reply';
 import { createMessagingEnvironment, getComposer, openMessages, typeMessage } from '../support/environments/messaging';
 import { buildLink, LINK_ID, LINK_PATH } from '../support/fixtures/clients';
+import { SHARED_PDF } from '../support/fixtures/files';
 import { navigateToClientTab } from '../support/navigation';
 import { setOnline } from '../support/phone';
 
-const FILE = {
-  id: 'file-1',
-  linkId: LINK_ID,
-  name: 'Plan.pdf',
-  mimeType: 'application/pdf',
-  sizeBytes: 2048,
-  storageKey: 'key-1',
-};
-
 async function openWithAttachment() {
   const environment = createMessagingEnvironment();
-  environment.api.onPost(`/links/${LINK_ID}/files`).reply(201, FILE);
-  environment.services.filePicker.enqueueFile({ name: FILE.name });
+  environment.api.onPost(`${LINK_PATH}/files`).reply(201, SHARED_PDF);
+  environment.services.filePicker.enqueueFile({ name: SHARED_PDF.name });
   await openMessages(environment);
   await pressButton('Attach a file');
   await pressButton(/Choose a PDF/);
@@ -77,15 +69,15 @@ test('removing an attachment offline says that the file is still shared', async 
 test('a file that is deleted elsewhere leaves the draft', async () => {
   const { socketServer } = await openWithAttachment();
 
-  await act(async () => socketServer.emit('file:changed', { linkId: LINK_ID, fileId: FILE.id, isDeleted: true }));
+  await act(async () => socketServer.emit('file:changed', { linkId: LINK_ID, fileId: SHARED_PDF.id, isDeleted: true }));
 
   expect(screen.queryByText('Plan.pdf')).toBeNull();
 });
 
 test('leaving the client during an upload says that the file was not shared', async () => {
   const environment = createMessagingEnvironment();
-  environment.api.onPost(`/links/${LINK_ID}/files`).reply(createDeferredReply().handler);
-  environment.services.filePicker.enqueueFile({ name: FILE.name });
+  environment.api.onPost(`${LINK_PATH}/files`).reply(createDeferredReply().handler);
+  environment.services.filePicker.enqueueFile({ name: SHARED_PDF.name });
   await openMessages(environment);
   await pressButton('Attach a file');
   await pressButton(/Choose a PDF/);

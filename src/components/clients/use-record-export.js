@@ -92,11 +92,11 @@ export function useRecordExport(link, { onEnd }) {
         showMessage(t('clients.export.done', { name: link.displayName }));
       }
       endExport();
-    } catch (failure) {
+    } catch (error) {
       const wasCancelledByUser = abortControllerRef.current !== abortController;
 
       if (!wasCancelledByUser) {
-        setState({ status: 'failed', error: toExportError(failure) });
+        setState({ status: 'failed', error: toExportError(error) });
       }
     }
   }

@@ -29,7 +29,7 @@ export function toSessionValues({ nextSessionAt, sessionIntervalWeeks }, timeZon
   };
 }
 
-/** Whether `values` move a session of a series that goes on, so that the change needs a scope. */
+/** Whether `values` move a session of a series that continues, so that the change needs a scope. */
 export function isScopeNeeded(initialValues, { date, time, intervalWeeks }) {
   const isMoved = date !== initialValues.date || time !== initialValues.time;
 

@@ -83,8 +83,18 @@ async def create_invitation(
         expires_at=context.now + INVITATION_LIFETIME,
         created_at=context.now,
     )
-    await context.db_session.exec(insert(Invitation).values(new_invitation.model_dump()).on_conflict_do_nothing())
-    invitation = (await context.db_session.exec(select(Invitation).where(is_same_invitation))).one()
+    # Unlike DO NOTHING and a second query, a no-op update cannot miss an invitation that is being accepted.
+    result = await context.db_session.exec(
+        insert(Invitation)
+        .values(new_invitation.model_dump())
+        .on_conflict_do_update(
+            index_elements=["practitioner_id" if sender.role is Role.PRACTITIONER else "client_id", "invitee_email"],
+            index_where=IS_PENDING,
+            set_={"status": InvitationStatus.PENDING},
+        )
+        .returning(Invitation)
+    )
+    invitation: Invitation = result.scalar_one()
 
     if invitation.id == new_invitation.id and sender.role is Role.CLIENT and invitee_id is not None:
         await create_notification(

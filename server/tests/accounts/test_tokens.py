@@ -69,7 +69,8 @@ async def test_authentication_takes_one_query(client, runtime):
     with record_statements(runtime) as statements:
         response = await client.get("/companion/me")
 
-    assert (response.status_code, len(statements)) == (200, 1)
+    # The INSERT is the route's audit event.
+    assert (response.status_code, [statement.split()[0] for statement in statements]) == (200, ["SELECT", "INSERT"])
 
 
 async def test_reauthentication_with_a_wrong_password_is_refused(practitioner):

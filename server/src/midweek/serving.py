@@ -13,6 +13,8 @@ from midweek.core.settings import Settings
 # Longer than the usual 60 s of a reverse proxy, so that the proxy never reuses a connection that is closing.
 KEEP_ALIVE_TIMEOUT_SECONDS = 65
 SHUTDOWN_TIMEOUT_SECONDS = 10
+# Above what one request allocates, so that most objects are freed before a garbage collection examines them.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 logger = logging.getLogger(__name__)
 
@@ -43,4 +45,5 @@ def serve_app(app: ASGIApp, settings: Settings, host: str, port: int) -> None:
     # A full garbage collection stops the event loop, and would otherwise traverse every imported module and schema.
     gc.collect()
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     uvicorn.Server(build_server_config(app, settings, host, port)).run()

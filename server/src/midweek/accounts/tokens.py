@@ -3,9 +3,11 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from enum import StrEnum
+from functools import cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 
 from midweek.accounts.models import Role
 from midweek.core.context import Context
@@ -33,8 +35,9 @@ class TokenClaims:
     expires_at: datetime
 
 
-def _load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.jwt_secret.get_secret_value(), SIGNING_ALGORITHM)
+@cache
+def _load_signing_key(jwt_secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(jwt_secret.get_secret_value(), SIGNING_ALGORITHM)
 
 
 def encode_token(settings: Settings, claims: TokenClaims) -> str:
@@ -46,7 +49,7 @@ def encode_token(settings: Settings, claims: TokenClaims) -> str:
         "sid": str(claims.auth_session_id),
         "exp": claims.expires_at,
     }
-    return jwt.encode(payload, _load_signing_key(settings), SIGNING_ALGORITHM)
+    return jwt.encode(payload, _load_signing_key(settings.jwt_secret), SIGNING_ALGORITHM)
 
 
 def decode_token(context: Context, token: str, token_type: TokenType) -> TokenClaims:
@@ -54,7 +57,7 @@ def decode_token(context: Context, token: str, token_type: TokenType) -> TokenCl
     try:
         payload = jwt.decode(
             token,
-            _load_signing_key(context.settings),
+            _load_signing_key(context.settings.jwt_secret),
             algorithms=[SIGNING_ALGORITHM],
             audience=token_type,
             # PyJWT would compare `exp` with the system time instead of the injected clock.

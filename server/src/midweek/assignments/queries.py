@@ -44,7 +44,7 @@ RECENT_ANSWERED_DATES = func.array(
 _DETAILS = select(Assignment, TemplateVersion, RECENT_ANSWERED_DATES).join(TemplateVersion)
 
 
-def is_running_since(start_date: date) -> ColumnElement[bool]:
+def is_running_since(start_date: date | ColumnElement[date]) -> ColumnElement[bool]:
     """Match the assignments that are active or paused, or were until their end date on or after `start_date`."""
     end_date = col(Assignment.end_date)
     return and_(col(Assignment.status).in_(RUNNING_STATUSES), or_(end_date.is_(None), end_date >= start_date))

@@ -48,9 +48,6 @@ class AuthorizedLink:
     def get_client_date(self, instant: datetime) -> date:
         return instant.astimezone(self.client_time_zone).date()
 
-    def get_practitioner_date(self, instant: datetime) -> date:
-        return instant.astimezone(self.practitioner_time_zone).date()
-
     def get_sessions(self, now: datetime) -> SessionSchedule:
         return advance_sessions(self.record.get_session_schedule(), now=now, time_zone=self.practitioner_time_zone)
 
@@ -74,10 +71,10 @@ _OWN_LINKS = (
         )
     )
 )
-_ACTIVE_LINKS = _OWN_LINKS.where(ClientLink.status == LinkStatus.ACTIVE)
+ACTIVE_LINKS = _OWN_LINKS.where(ClientLink.status == LinkStatus.ACTIVE)
 _OWN_LINK_BY_ID = _OWN_LINKS.where(ClientLink.id == bindparam("resource_id"))
-_ACTIVE_LINK_BY_ID = _ACTIVE_LINKS.where(ClientLink.id == bindparam("resource_id"))
-ACTIVE_LINK_BY_CHANNEL_ID = _ACTIVE_LINKS.where(ClientLink.chat_channel_id == bindparam("resource_id"))
+_ACTIVE_LINK_BY_ID = ACTIVE_LINKS.where(ClientLink.id == bindparam("resource_id"))
+ACTIVE_LINK_BY_CHANNEL_ID = ACTIVE_LINKS.where(ClientLink.chat_channel_id == bindparam("resource_id"))
 
 
 async def authorize_link(context: Context, actor: Actor, link_id: UUID, *, for_update: bool = False) -> AuthorizedLink:
@@ -98,7 +95,7 @@ async def authorize_record(
 ) -> tuple[AuthorizedLink, RecordT]:
     """Authorize the link that the `model` row `record_id` belongs to, then load that row."""
     link_id = select(col(model.link_id)).where(col(model.id) == bindparam("resource_id")).scalar_subquery()
-    query = _ACTIVE_LINKS.where(ClientLink.id == link_id)
+    query = ACTIVE_LINKS.where(ClientLink.id == link_id)
     link = await _authorize_by_query(context, actor, query, model.__tablename__, record_id, for_update=for_update)
     record = await context.db_session.get(model, record_id)
     if record is None:
@@ -108,7 +105,7 @@ async def authorize_record(
 
 async def list_authorized_links(context: Context, actor: Actor) -> list[AuthorizedLink]:
     """Return every active link of `actor`, in no particular order."""
-    rows = await context.db_session.exec(_ACTIVE_LINKS, params={"actor_id": actor.id})
+    rows = await context.db_session.exec(ACTIVE_LINKS, params={"actor_id": actor.id})
     return [_build_authorized_link(actor, *row) for row in rows]
 
 

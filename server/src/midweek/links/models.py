@@ -6,7 +6,7 @@ from sqlalchemy import UniqueConstraint
 from sqlmodel import Field, SQLModel
 
 from midweek.core.database import create_enum_type
-from midweek.links.sessions import SessionSchedule, SessionSeries
+from midweek.links.sessions import SessionSchedule, build_session_schedule
 
 
 class LinkStatus(StrEnum):
@@ -39,9 +39,9 @@ class ClientLink(SQLModel, table=True):
     archived_at: datetime | None = None
 
     def get_session_schedule(self) -> SessionSchedule:
-        anchor_at, interval_weeks = self.session_anchor_at, self.session_interval_weeks
-        series = SessionSeries(anchor_at, interval_weeks) if anchor_at and interval_weeks else None
-        return SessionSchedule(self.next_session_at, self.last_session_at, series)
+        return build_session_schedule(
+            self.next_session_at, self.last_session_at, self.session_anchor_at, self.session_interval_weeks
+        )
 
     def set_session_schedule(self, schedule: SessionSchedule) -> None:
         self.next_session_at = schedule.next_session_at

@@ -6,7 +6,10 @@ No scheduled job moves a session into the past: every reader applies `advance_se
 from dataclasses import dataclass, replace
 from datetime import UTC, date, datetime, timedelta
 from enum import StrEnum
+from functools import lru_cache
 from zoneinfo import ZoneInfo
+
+ADVANCED_SCHEDULE_CACHE_SIZE = 10_000
 
 
 class SessionEditScope(StrEnum):
@@ -33,9 +36,25 @@ class SessionSchedule:
     series: SessionSeries | None = None
 
 
+def build_session_schedule(
+    next_session_at: datetime | None,
+    last_session_at: datetime | None,
+    anchor_at: datetime | None,
+    interval_weeks: int | None,
+) -> SessionSchedule:
+    """The parameters are the session columns of a link."""
+    series = SessionSeries(anchor_at, interval_weeks) if anchor_at and interval_weeks else None
+    return SessionSchedule(next_session_at, last_session_at, series)
+
+
 def advance_sessions(schedule: SessionSchedule, *, now: datetime, time_zone: ZoneInfo) -> SessionSchedule:
     """Return `schedule` as of `now`: a session whose day has ended becomes the last session."""
-    today = now.astimezone(time_zone).date()
+    return _advance_to_date(schedule, now.astimezone(time_zone).date(), time_zone)
+
+
+# The client list advances every link's schedule on each request, and the result changes once a day.
+@lru_cache(maxsize=ADVANCED_SCHEDULE_CACHE_SIZE)
+def _advance_to_date(schedule: SessionSchedule, today: date, time_zone: ZoneInfo) -> SessionSchedule:
     if schedule.next_session_at is None or schedule.next_session_at.astimezone(time_zone).date() >= today:
         return schedule
     if schedule.series is None:

@@ -1,20 +1,19 @@
 """Reads the recent activity of many links at once. Each figure comes from one index range."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from datetime import date, datetime
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Date, DateTime, ScalarSelect, Select, Uuid, bindparam, column, func, true
+from sqlalchemy import ARRAY, Date, DateTime, ScalarSelect, Select, Uuid, any_, bindparam, column, func, true
 from sqlmodel import col, select
 
 from midweek.assignments.models import Assignment, AssignmentStatus
 from midweek.assignments.queries import RECENT_ANSWERED_DATES
 from midweek.assignments.slots import find_due_slot
 from midweek.core.context import Context
-from midweek.links.access import AuthorizedLink
-from midweek.links.sessions import SessionSchedule
 from midweek.messages.models import Channel
+from midweek.overview.listed_links import ListedLink
 from midweek.overview.window import WINDOW_DAY_COUNT
 from midweek.responses.counter import select_response_count
 from midweek.responses.help_requests import IS_OPEN, IS_SELF_HARM
@@ -85,33 +84,31 @@ _ACTIVITY: Select[*tuple[Any, ...]] = (
     .join(_OPEN_HELP_REQUESTS, true())
     .outerjoin(Channel, col(Channel.id) == _LINKS.c.channel_id)
 )
+_ACTIVE_ASSIGNMENTS = select(Assignment, RECENT_ANSWERED_DATES).where(
+    col(Assignment.link_id) == any_(bindparam("link_ids", type_=ARRAY(Uuid))),
+    col(Assignment.status) == AssignmentStatus.ACTIVE,
+)
 
 
-async def get_client_activities(
-    context: Context, links: Sequence[AuthorizedLink], sessions: Mapping[UUID, SessionSchedule]
-) -> dict[UUID, ClientActivity]:
-    """Return each link's activity in one query. Both `sessions` and the result are keyed by link id."""
+async def get_client_activities(context: Context, links: Sequence[ListedLink]) -> dict[UUID, ClientActivity]:
+    """Return each link's activity, by link id, in one query."""
     connection = await context.db_session.connection()
     result = await connection.execute(
         _ACTIVITY,
         {
             "link_ids": [link.id for link in links],
-            "channel_ids": [link.record.chat_channel_id for link in links],
-            "last_session_times": [sessions[link.id].last_session_at for link in links],
-            "client_dates": [link.get_client_date(context.now) for link in links],
+            "channel_ids": [link.channel_id for link in links],
+            "last_session_times": [link.last_session_at for link in links],
+            "client_dates": [link.today for link in links],
         },
     )
-    return {link_id: ClientActivity(*values) for link_id, *values in result}
+    return {link_id: ClientActivity(*values) for link_id, *values in result.all()}
 
 
-async def get_due_assignment_start_dates(context: Context, links: Sequence[AuthorizedLink]) -> dict[UUID, date]:
+async def get_due_assignment_start_dates(context: Context, links: Sequence[ListedLink]) -> dict[UUID, date]:
     """Return, by link id, the earliest start date among the active assignments that have a due slot."""
-    client_dates = {link.id: link.get_client_date(context.now) for link in links}
-    result = await context.db_session.exec(
-        select(Assignment, RECENT_ANSWERED_DATES).where(
-            col(Assignment.link_id).in_(client_dates), col(Assignment.status) == AssignmentStatus.ACTIVE
-        )
-    )
+    client_dates = {link.id: link.today for link in links}
+    result = await context.db_session.exec(_ACTIVE_ASSIGNMENTS, params={"link_ids": list(client_dates)})
     start_dates: dict[UUID, date] = {}
     for assignment, answered_dates in result:
         if find_due_slot(assignment.get_schedule(), answered_dates, today=client_dates[assignment.link_id]):

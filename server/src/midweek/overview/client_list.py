@@ -8,8 +8,8 @@ from midweek.accounts.models import Practitioner
 from midweek.audit.models import AuditAction
 from midweek.audit.service import record_audit_event
 from midweek.core.context import Context
-from midweek.links.access import AuthorizedLink, list_authorized_links
 from midweek.overview.client_activity import ClientActivity, get_client_activities, get_due_assignment_start_dates
+from midweek.overview.listed_links import ListedLink, list_active_links
 from midweek.overview.schemas import ClientSummary, TriageSection
 from midweek.overview.statistics import compute_average_mood, compute_mood_trend
 
@@ -34,41 +34,37 @@ _SECTIONS = {
 
 
 async def list_clients(context: Context, practitioner: Practitioner) -> list[ClientSummary]:
-    now = context.now
-    links = await list_authorized_links(context, practitioner)
-    sessions = {link.id: link.get_sessions(now) for link in links}
-    activities = await get_client_activities(context, links, sessions)
-    links_without_recent_response = [link for link in links if not _has_recent_response(link, activities[link.id], now)]
+    links = await list_active_links(context, practitioner)
+    activities = await get_client_activities(context, links)
+    links_without_recent_response = [link for link in links if not _has_recent_response(link, activities[link.id])]
     due_start_dates = await get_due_assignment_start_dates(context, links_without_recent_response)
     await record_audit_event(context, actor_id=practitioner.id, action=AuditAction.LIST, resource_type="link")
 
     ranked_summaries = []
     for link in links:
-        activity, next_session_at = activities[link.id], sessions[link.id].next_session_at
-        priority, priority_time = _get_priority(link, activity, next_session_at, now)
+        activity = activities[link.id]
+        priority, priority_time = _get_priority(link, activity)
         summary = ClientSummary(
             link_id=link.id,
-            display_name=link.record.display_name,
-            chat_channel_id=link.record.chat_channel_id,
+            display_name=link.display_name,
+            chat_channel_id=link.channel_id,
             client_time_zone=link.client_time_zone.key,
             section=_SECTIONS[priority],
             last_activity_at=max(filter(None, (activity.last_response_at, activity.last_message_at)), default=None),
-            next_session_at=next_session_at,
+            next_session_at=link.next_session_at,
             unread_message_count=activity.unread_message_count,
             response_count_since_last_session=activity.response_count_since_last_session,
             average_mood=compute_average_mood(activity.mood_values),
             mood_trend=compute_mood_trend(activity.mood_values, activity.previous_mood_values),
             open_help_request_count=activity.open_help_request_count,
             has_self_harm_request=activity.oldest_self_harm_request_at is not None,
-            days_without_check_in=_count_days_without_check_in(link, activity, due_start_dates.get(link.id), now),
+            days_without_check_in=_count_days_without_check_in(link, activity, due_start_dates.get(link.id)),
         )
         ranked_summaries.append(((priority, priority_time, _get_collation_key(summary.display_name), link.id), summary))
     return [summary for _, summary in sorted(ranked_summaries)]
 
 
-def _get_priority(
-    link: AuthorizedLink, activity: ClientActivity, next_session_at: datetime | None, now: datetime
-) -> tuple[_Priority, datetime | None]:
+def _get_priority(link: ListedLink, activity: ClientActivity) -> tuple[_Priority, datetime | None]:
     """Return the link's priority, and the time that orders links of equal priority, earliest first."""
     if activity.oldest_self_harm_request_at is not None:
         return _Priority.SELF_HARM_REQUEST, activity.oldest_self_harm_request_at
@@ -76,27 +72,23 @@ def _get_priority(
         return _Priority.HELP_REQUEST, activity.oldest_help_request_at
     if activity.unread_message_count > 0:
         return _Priority.UNREAD_MESSAGE, activity.last_message_at
-    if next_session_at is not None and link.get_practitioner_date(next_session_at) == link.get_practitioner_date(now):
-        return _Priority.SESSION_TODAY, next_session_at
+    if link.has_session_today:
+        return _Priority.SESSION_TODAY, link.next_session_at
     return _Priority.NONE, None
 
 
-def _has_recent_response(link: AuthorizedLink, activity: ClientActivity, now: datetime) -> bool:
+def _has_recent_response(link: ListedLink, activity: ClientActivity) -> bool:
     if activity.last_response_at is None:
         return False
-    return (
-        link.get_client_date(now) - link.get_client_date(activity.last_response_at)
-    ).days < MIN_DAYS_WITHOUT_CHECK_IN
+    return (link.today - link.get_client_date(activity.last_response_at)).days < MIN_DAYS_WITHOUT_CHECK_IN
 
 
-def _count_days_without_check_in(
-    link: AuthorizedLink, activity: ClientActivity, due_start_date: date | None, now: datetime
-) -> int | None:
+def _count_days_without_check_in(link: ListedLink, activity: ClientActivity, due_start_date: date | None) -> int | None:
     """Count from the last response or, for a client who has never responded, from `due_start_date`."""
     if due_start_date is None:
         return None
     start_date = link.get_client_date(activity.last_response_at) if activity.last_response_at else due_start_date
-    day_count = (link.get_client_date(now) - start_date).days
+    day_count = (link.today - start_date).days
     return day_count if day_count >= MIN_DAYS_WITHOUT_CHECK_IN else None
 
 

@@ -5,7 +5,7 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import or_
+from sqlalchemy import Date, bindparam, or_
 from sqlmodel import col, select
 
 from midweek.assignments.models import Assignment
@@ -24,12 +24,21 @@ from midweek.overview.statistics import (
     rank_emotions,
 )
 from midweek.overview.window import Window, get_default_window
-from midweek.responses.help_requests import IS_OPEN, list_help_requests
-from midweek.responses.models import HelpRequest, Response
+from midweek.responses.help_requests import list_open_or_dated_help_requests
+from midweek.responses.models import Response
 from midweek.responses.schemas import ResponseSummary
-from midweek.responses.service import list_response_summaries
+from midweek.responses.service import list_latest_excerpts, list_response_summaries
 
 JOURNAL_EXCERPT_COUNT = 3
+
+_START_DATE = bindparam("start_date", type_=Date)
+_ENTRIES = select(
+    col(Response.assignment_id), col(Response.entry_date), col(Response.mood_value), col(Response.emotions)
+).where(Response.link_id == bindparam("link_id"), col(Response.entry_date).between(_START_DATE, bindparam("end_date")))
+_ASSIGNMENTS_WITH_SLOTS = select(Assignment).where(
+    Assignment.link_id == bindparam("link_id"),
+    or_(is_running_since(_START_DATE), col(Assignment.cutoff_date) > _START_DATE),
+)
 
 
 class _Entry(NamedTuple):
@@ -52,10 +61,6 @@ async def get_overview(context: Context, link: AuthorizedLink, end_date: date | 
     assignments = await _list_assignments_with_slots(context, link, window.previous.start_date)
     completion = _compute_window_completion(assignments, entries, window, today)
     emotions = rank_emotions(name for entry in entries if entry.entry_date in window for name in entry.emotions)
-    excerpts = await list_response_summaries(
-        context, link, PageRequest(limit=JOURNAL_EXCERPT_COUNT), col(Response.excerpt).is_not(None)
-    )
-    is_in_window = col(HelpRequest.entry_date).between(window.start_date, window.end_date)
     is_session_day = window == default_window and window.end_date < today
 
     await record_link_access(context, link, AuditAction.READ, "overview", link.id)
@@ -69,8 +74,8 @@ async def get_overview(context: Context, link: AuthorizedLink, end_date: date | 
         completion_percent=completion.percent,
         previous_completion_percent=_compute_window_completion(assignments, entries, window.previous, today).percent,
         emotions=[EmotionCount(name=name, count=count) for name, count in emotions],
-        journal_excerpts=excerpts.items,
-        help_requests=await list_help_requests(context, link, or_(IS_OPEN, is_in_window)),
+        journal_excerpts=await list_latest_excerpts(context, link, JOURNAL_EXCERPT_COUNT),
+        help_requests=await list_open_or_dated_help_requests(context, link, window.start_date, window.end_date),
         today_responses=await _list_responses_after(context, link, window) if is_session_day else [],
         measures=await list_measure_histories(context, link),
     )
@@ -84,11 +89,8 @@ async def get_mood_history(context: Context, link: AuthorizedLink, day_count: in
 
 
 async def _list_entries(context: Context, link: AuthorizedLink, start_date: date, end_date: date) -> list[_Entry]:
-    result = await context.db_session.exec(
-        select(
-            col(Response.assignment_id), col(Response.entry_date), col(Response.mood_value), col(Response.emotions)
-        ).where(Response.link_id == link.id, col(Response.entry_date).between(start_date, end_date))
-    )
+    parameters = {"link_id": link.id, "start_date": start_date, "end_date": end_date}
+    result = await context.db_session.exec(_ENTRIES, params=parameters)
     return [_Entry(*row) for row in result]
 
 
@@ -96,12 +98,8 @@ async def _list_assignments_with_slots(
     context: Context, link: AuthorizedLink, start_date: date
 ) -> Sequence[Assignment]:
     """Return every assignment that can have an unanswered slot that counts on or after `start_date`."""
-    result = await context.db_session.exec(
-        select(Assignment).where(
-            Assignment.link_id == link.id,
-            or_(is_running_since(start_date), col(Assignment.cutoff_date) > start_date),
-        )
-    )
+    parameters = {"link_id": link.id, "start_date": start_date}
+    result = await context.db_session.exec(_ASSIGNMENTS_WITH_SLOTS, params=parameters)
     return result.all()
 
 

@@ -1,4 +1,6 @@
-from sqlalchemy import ColumnElement
+from datetime import date
+
+from sqlalchemy import ColumnElement, bindparam, or_
 from sqlmodel import col, select
 
 from midweek.assignments.models import Assignment
@@ -21,6 +23,10 @@ _DETAILS = (
     .join(Assignment)
     .join(TemplateVersion)
     .order_by(IS_OPEN.desc(), IS_SELF_HARM.desc(), col(HelpRequest.created_at), col(HelpRequest.id))
+)
+_OPEN_OR_DATED_DETAILS = _DETAILS.where(
+    HelpRequest.link_id == bindparam("link_id"),
+    or_(IS_OPEN, col(HelpRequest.entry_date).between(bindparam("start_date"), bindparam("end_date"))),
 )
 
 
@@ -57,7 +63,16 @@ async def list_help_requests(
 ) -> list[HelpRequestDetail]:
     """Order the link's matching requests: open before addressed, then the self-harm item first, then oldest first."""
     result = await context.db_session.exec(_DETAILS.where(HelpRequest.link_id == link.id, condition))
-    return [HelpRequestDetail(**help_request.model_dump(), title=title) for help_request, title in result]
+    return [_build_detail(*row) for row in result]
+
+
+async def list_open_or_dated_help_requests(
+    context: Context, link: AuthorizedLink, start_date: date, end_date: date
+) -> list[HelpRequestDetail]:
+    """Return the open requests and those of the entries from `start_date` through `end_date`, in the same order."""
+    parameters = {"link_id": link.id, "start_date": start_date, "end_date": end_date}
+    result = await context.db_session.exec(_OPEN_OR_DATED_DETAILS, params=parameters)
+    return [_build_detail(*row) for row in result]
 
 
 async def set_help_request_addressed(
@@ -67,6 +82,10 @@ async def set_help_request_addressed(
     await record_link_access(context, link, AuditAction.UPDATE, "help_request", help_request.id)
     (detail,) = await list_help_requests(context, link, col(HelpRequest.id) == help_request.id)
     return detail
+
+
+def _build_detail(help_request: HelpRequest, title: str) -> HelpRequestDetail:
+    return HelpRequestDetail(**help_request.model_dump(), title=title)
 
 
 def _extract_kinds_and_texts(version: TemplateVersion, answers: Answers) -> set[tuple[HelpRequestKind, str]]:

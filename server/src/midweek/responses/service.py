@@ -1,6 +1,6 @@
 """A practitioner's reading of responses."""
 
-from sqlalchemy import ColumnElement, exists
+from sqlalchemy import ColumnElement, bindparam, exists
 from sqlmodel import col, select
 
 from midweek.assignments.models import Assignment
@@ -24,6 +24,11 @@ _SUMMARIES = (
     .join(Assignment)
     .join(TemplateVersion)
 )
+_LATEST_EXCERPTS = (
+    _SUMMARIES.where(Response.link_id == bindparam("link_id"), col(Response.excerpt).is_not(None))
+    .order_by(col(Response.submitted_at).desc(), col(Response.id).desc())
+    .limit(bindparam("limit"))
+)
 
 
 async def list_responses(context: Context, link: AuthorizedLink, page_request: PageRequest) -> Page[ResponseSummary]:
@@ -45,6 +50,12 @@ async def list_response_summaries(
         get_sort_key=lambda row: (row[0].submitted_at, row[0].id),
         to_item=lambda row: _build_summary(*row),
     )
+
+
+async def list_latest_excerpts(context: Context, link: AuthorizedLink, limit: int) -> list[ResponseSummary]:
+    """Return the newest responses that have written text. The caller audits the access."""
+    result = await context.db_session.exec(_LATEST_EXCERPTS, params={"link_id": link.id, "limit": limit})
+    return [_build_summary(*row) for row in result]
 
 
 async def get_response(context: Context, link: AuthorizedLink, response: Response) -> ResponseDetail:

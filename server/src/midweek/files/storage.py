@@ -14,6 +14,8 @@ from anyio import CapacityLimiter, to_thread
 READ_SIZE_BYTES = 256 * 1024
 # Uploads take turns, so one pass of the event loop parses and encrypts few chunks and socket events wait little.
 MAX_CONCURRENT_CHUNK_WRITES = 2
+# On a disk that PostgreSQL shares, a commit waits behind every file that is being flushed.
+MAX_CONCURRENT_FLUSHES = 1
 ABANDONED_WRITE_AGE_SECONDS = 60 * 60
 KEY_PATTERN = re.compile(r"[A-Za-z0-9_-]+")
 
@@ -25,6 +27,7 @@ class DirectoryFileStorage:
         self._directory = directory
         self._partial_directory = directory / ".partial"
         self._write_limiter = CapacityLimiter(MAX_CONCURRENT_CHUNK_WRITES)
+        self._flush_limiter = CapacityLimiter(MAX_CONCURRENT_FLUSHES)
         self._directory.mkdir(mode=0o700, parents=True, exist_ok=True)
         self._partial_directory.mkdir(mode=0o700, exist_ok=True)
         self._delete_abandoned_writes()
@@ -37,7 +40,7 @@ class DirectoryFileStorage:
             with await to_thread.run_sync(_create_private_file, partial_path) as partial_file:
                 async for chunk in chunks:
                     await to_thread.run_sync(partial_file.write, chunk, limiter=self._write_limiter)
-                await to_thread.run_sync(_move_durably, partial_file, partial_path, path)
+                await to_thread.run_sync(_move_durably, partial_file, partial_path, path, limiter=self._flush_limiter)
         finally:
             # Synchronous, because a cancelled task cannot await its cleanup.
             partial_path.unlink(missing_ok=True)

@@ -39,7 +39,7 @@ async def _read_chunk(chunks: AsyncIterator[bytes]) -> bytes | None:
     await checkpoint()
     with CancelScope(shield=True):
         chunk = await anext(chunks, None)
-    return chunk
+    return chunk  # noqa: RET504 (mypy rejects a return inside the CancelScope)
 
 
 def _render_documents(record: ClientRecord) -> dict[str, bytes]:

@@ -38,6 +38,12 @@ def upgrade() -> None:
         ["actor_id", "created_at", "sequence"],
         postgresql_where=sa.text("action NOT IN ('list', 'create', 'update')"),
     )
+    op.create_index(
+        "ix_audit_event_repetition",
+        "audit_event",
+        ["actor_id", sa.text("coalesce(link_id, actor_id)"), "created_at"],
+        postgresql_where=sa.text("action NOT IN ('list', 'create', 'update')"),
+    )
     op.create_table(
         "throttle_counter",
         sa.Column("key_hash", sa.String(), nullable=False),

@@ -55,6 +55,7 @@ def _is_first_of_its_hour() -> ColumnElement[bool]:
         col(earlier.sequence) < AuditEvent.sequence,
         col(earlier.action) == AuditEvent.action,
         col(earlier.resource_type) == AuditEvent.resource_type,
-        col(earlier.link_id).is_not_distinct_from(AuditEvent.link_id),
+        # Equivalent to IS NOT DISTINCT FROM on link_id, which cannot use an index.
+        func.coalesce(earlier.link_id, earlier.actor_id) == func.coalesce(AuditEvent.link_id, AuditEvent.actor_id),
         col(earlier.ip_address).is_not_distinct_from(AuditEvent.ip_address),
     )

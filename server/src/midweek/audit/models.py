@@ -50,6 +50,13 @@ class AuditEvent(SQLModel, table=True):
     __tablename__ = "audit_event"
     __table_args__ = (
         Index("ix_audit_event_access_log", "actor_id", "created_at", "sequence", postgresql_where=IS_IN_ACCESS_LOG),
+        Index(
+            "ix_audit_event_repetition",
+            "actor_id",
+            text("coalesce(link_id, actor_id)"),
+            "created_at",
+            postgresql_where=IS_IN_ACCESS_LOG,
+        ),
     )
 
     sequence: int = Field(sa_column=Column(BigInteger, Identity(), primary_key=True))

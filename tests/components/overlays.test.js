@@ -26,10 +26,10 @@ test.each([
   ['dialog', Dialog],
 ])('a %s moves the screen reader to its title once', async (_name, Overlay) => {
   await renderOverlays(<Overlay title="Next session" onDismiss={jest.fn()} />);
-  const title = screen.getByRole('heading', { name: 'Next session' });
+  const titleView = screen.getByRole('heading', { name: 'Next session' }).parent;
 
-  await fireEvent(title, 'layout', LAYOUT_EVENT);
-  await fireEvent(title, 'layout', LAYOUT_EVENT);
+  await fireEvent(titleView, 'layout', LAYOUT_EVENT);
+  await fireEvent(titleView, 'layout', LAYOUT_EVENT);
 
   expect(AccessibilityInfo.sendAccessibilityEvent.mock.calls.map(([, eventType]) => eventType)).toEqual(['focus']);
 });

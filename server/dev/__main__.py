@@ -29,7 +29,7 @@ def main() -> None:
     configure_logging()
     # The panel polls, so only warnings are logged instead of every request.
     logging.getLogger("midweek").setLevel(logging.WARNING)
-    settings = create_dev_settings(arguments.port)
+    settings = create_dev_settings()
     asyncio.run(_prepare_database(settings, should_reset=arguments.reset))
     upgrade_schema(settings.database_url)
     asyncio.run(_load_data(settings, should_seed=arguments.seed))

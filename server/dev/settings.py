@@ -9,7 +9,7 @@ DEFAULT_DATABASE_URL = "postgresql://127.0.0.1:5432/midweek_dev"
 DATA_DIRECTORY = Path(__file__).parents[2] / ".data"
 
 
-def create_dev_settings(port: int) -> Settings:
+def create_dev_settings() -> Settings:
     database_url = os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
     return Settings.model_validate(
         {
@@ -19,7 +19,6 @@ def create_dev_settings(port: int) -> Settings:
             "file_storage_directory": DATA_DIRECTORY / "files" / str(make_url(database_url).database),
             "smtp_url": "smtp://localhost",
             "mail_from": "Midweek <no-reply@example.com>",
-            "public_url": f"http://localhost:{port}",
             "redis_url": None,
         }
     )

@@ -34,7 +34,6 @@ def migrated_environment(tmp_path_factory):
             "FILE_STORAGE_DIRECTORY": str(tmp_path_factory.mktemp("files")),
             "SMTP_URL": "smtp://127.0.0.1",
             "MAIL_FROM": "Midweek <midweek@example.com>",
-            "PUBLIC_URL": "https://midweek.example.com",
             "REDIS_URL": "",
         }
         result = run_command(environment, "migrate")

@@ -4,7 +4,7 @@ import base64
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import AnyUrl, Field, HttpUrl, NameEmail, SecretBytes, SecretStr, UrlConstraints, field_validator
+from pydantic import AnyUrl, Field, NameEmail, SecretBytes, SecretStr, UrlConstraints, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 ENCRYPTION_KEY_BYTES = 32
@@ -27,7 +27,6 @@ class Settings(DatabaseSettings):
         repr=False
     )
     mail_from: NameEmail
-    public_url: HttpUrl
     redis_url: Annotated[str | None, Field(pattern=r"^(rediss?|unix)://", repr=False)] = None
     trusted_proxies: str = "127.0.0.1,::1"
     """Comma-separated addresses or networks whose X-Forwarded-For header gives the client's IP address."""

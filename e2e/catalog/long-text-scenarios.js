@@ -44,6 +44,12 @@ export const LONG_TEXT_SCENARIOS = {
     await app.captureState('messages', /\.pdf$/);
     await app.openTab('Activities');
     await app.captureState('activities', /^Current$/);
+    await app.openTab('Files');
+    await app.captureState('files', 'From Maria');
+    await app.tapControl(/\.pdf, From/);
+    await app.captureState('file-viewer-unreadable', 'This file can’t be shown');
+    await app.tapControl('Back');
+
     await app.openTab('Entries');
     await app.captureState('entries', /^Entries$/);
     await app.tapControl(new RegExp(`^${LONG_TITLE}`));
@@ -52,11 +58,6 @@ export const LONG_TEXT_SCENARIOS = {
     await app.captureState('entry-addressed', 'Reopen');
     await app.tapControl('Back');
 
-    await app.openTab('Files');
-    await app.captureState('files', 'From Maria');
-    await app.tapControl(/\.pdf, From/);
-    await app.captureState('file-viewer-unreadable', 'This file can’t be shown');
-    await app.tapControl('Back');
     await app.tapControl('Client options');
     await app.captureState('client-menu', 'Export record');
     await app.tapControl('Archive client');

@@ -15,7 +15,7 @@ export function Dialog({ title, message, actions, onDismiss, children }) {
   return (
     <Overlay bottomMargin={bottomInset + SPACING.sm} label={title} wrapperStyle={styles.wrapper} onDismiss={onDismiss}>
       <View style={styles.panel}>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <ScrollView persistentScrollbar contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
           <OverlayHeading>
             <Text role="heading" variant="heading">
               {title}

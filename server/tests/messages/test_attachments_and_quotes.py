@@ -47,6 +47,14 @@ async def test_message_quotes_a_response(chat):
     }
 
 
+async def test_quote_of_a_response_that_asks_for_help_shows_the_request(chat):
+    response = await chat.link.submit_check_in(reflection="A long day at work.", need_help="Can we talk?")
+
+    ack = await chat.practitioner_socket.send_message(chat.link, responseId=response["id"])
+
+    assert ack["message"]["quote"]["excerpt"] == "Can we talk?"
+
+
 async def test_quote_of_another_links_response_is_refused(chat, create_link):
     response = await (await create_link()).submit_check_in()
 

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, bindparam, select
+from sqlalchemy import Row, Select, bindparam, func, select
 from sqlmodel import col
 
 from midweek.accounts.models import Role
@@ -33,7 +33,7 @@ _MESSAGES = (
         col(SharedFile.size_bytes),
         col(TemplateVersion.title),
         col(Response.entry_date),
-        col(Response.excerpt),
+        func.coalesce(col(Response.need_help), col(Response.excerpt)).label("excerpt"),
     )
     .join_from(Message, Channel)
     .outerjoin(SharedFile, col(SharedFile.storage_key) == Message.attachment_key)

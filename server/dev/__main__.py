@@ -32,7 +32,7 @@ def main() -> None:
     settings = create_dev_settings()
     asyncio.run(_prepare_database(settings, should_reset=arguments.reset))
     upgrade_schema(settings.database_url)
-    asyncio.run(_load_data(settings, should_seed=arguments.seed))
+    asyncio.run(_load_data(settings))
     if arguments.serve:
         uvicorn.Server(build_server_config(create_dev_app(settings), settings, "127.0.0.1", arguments.port)).run()
 
@@ -41,7 +41,6 @@ def _parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m dev", description=__doc__)
     parser.add_argument("--port", type=int, default=8000)
     parser.add_argument("--reset", action="store_true", help="delete the database and its files first")
-    parser.add_argument("--no-seed", dest="seed", action="store_false", help="create no accounts or sample data")
     parser.add_argument("--no-serve", dest="serve", action="store_false", help="exit once the database is ready")
     return parser.parse_args()
 
@@ -58,13 +57,13 @@ async def _prepare_database(settings: Settings, *, should_reset: bool) -> None:
         )
 
 
-async def _load_data(settings: Settings, *, should_seed: bool) -> None:
+async def _load_data(settings: Settings) -> None:
     app = create_dev_app(settings)
     try:
         async with open_context(app.state.runtime) as context:
             await load_builtin_templates(context)
             has_accounts = await context.db_session.scalar(select(Account.id).limit(1)) is not None
-        if should_seed and not has_accounts:
+        if not has_accounts:
             print("Creating the sample practice…", flush=True)
             await seed_practice(app)
     finally:

@@ -64,6 +64,19 @@ export const ACTIVITY_SCENARIOS = {
     await app.captureState('edit-assignment', 'Edit schedule');
   },
 
+  async 'unavailable-assignment'({ app, phone, practitioner }) {
+    const client = await practitioner.linkClient();
+    await practitioner.assignTemplate(client, 'Open journal');
+    await phone.launchAs(practitioner);
+    await app.openClient(client.displayName);
+    await app.openTab('Activities');
+    await app.tapControl('Options for Open journal');
+    await app.tapControl(/^Edit/);
+    await app.waitForText('Edit schedule');
+    await client.answerSlot();
+    await app.captureState('edit-assignment-unavailable', 'This is no longer available');
+  },
+
   async assign({ app, phone, practitioner }) {
     const client = await practitioner.linkClient();
     await phone.launchAs(practitioner);

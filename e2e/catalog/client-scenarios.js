@@ -37,6 +37,8 @@ export const CLIENT_SCENARIOS = {
     await app.captureState('invitations-empty', 'No invitations yet');
     await app.tapControl('Scan a client’s code');
     await app.captureState('redeem-code', 'Type the 6 characters');
+    await app.tapControl('Deny camera');
+    await app.captureState('redeem-code-camera-denied', 'Midweek can’t use the camera');
     await app.tapControl('Add client');
     await app.captureState('redeem-code-invalid', 'Enter the 6 letters');
     await app.tapControl('Back');
@@ -63,6 +65,27 @@ export const CLIENT_SCENARIOS = {
     await app.tapControl(/^Show code/);
     await client.redeemCode(code);
     await app.captureState('invitation-code-accepted', 'has joined');
+  },
+
+  async 'unavailable-invitation'({ app, phone, practitioner }) {
+    const invitee = { inviteeName: 'Noah Kim', inviteeEmail: 'noah@example.com' };
+    const { id } = await practitioner.http.post('/invitations', invitee);
+    await phone.launchAs(practitioner);
+    await app.tapControl(/^Pending invitations/);
+    await app.tapControl(/^Show code/);
+    await phone.setAirplaneMode(true);
+    await practitioner.http.post(`/invitations/${id}/revoke`);
+    await phone.setAirplaneMode(false);
+    await app.captureState('invitation-code-closed', 'This code no longer works');
+  },
+
+  async 'unavailable-messaging'({ app, phone, practitioner }) {
+    const client = await practitioner.linkClient();
+    await practitioner.http.patch('/me', { messagingEnabled: false });
+    await phone.launchAs(practitioner);
+    await app.openClient(client.displayName);
+    await app.openTab('Messages');
+    await app.captureState('messages-off-for-all', /^Messaging is off$/);
   },
 
   async 'client-menu'({ app, phone, practitioner }) {
